@@ -1,0 +1,55 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+
+import ErrorBoundary from "./Src/Components/ErrorBoundary/ErrorBoundary";
+import { ToastProvider } from "./Src/Components/Toast/Toast";
+import { AdaptersContext } from "./Src/Hooks/useAdapters";
+import { useStartup } from "./Src/Hooks/useStartup";
+import AppNavigation from "./Src/Navigation/AppNavigation";
+import { createAppStore } from "./Src/Store/createAppStore";
+import { FONT_ASSETS } from "./Src/Theme/fonts";
+
+function AppContent({ splashScreen }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isStateRestored = useStartup();
+  const isReady = isStateRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) splashScreen.hide();
+  }, [isReady, splashScreen]);
+
+  if (!isReady) return null;
+
+  return (
+    <ToastProvider>
+      <AppNavigation />
+    </ToastProvider>
+  );
+}
+
+export default function App({ adapters }) {
+  const [store] = useState(() => createAppStore(adapters));
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {/* Every screen has a navy top edge, in both color schemes. */}
+          <StatusBar style="light" />
+          <ErrorBoundary>
+            <AdaptersContext value={adapters}>
+              <Provider store={store}>
+                <AppContent splashScreen={adapters.splashScreen} />
+              </Provider>
+            </AdaptersContext>
+          </ErrorBoundary>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

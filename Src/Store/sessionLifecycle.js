@@ -1,0 +1,31 @@
+import { api } from "../Services/api";
+import { sessionEnded, sessionStarted } from "./sessionSlice";
+
+export const SESSION_TOKEN_KEY = "sessionToken";
+
+/** Resumes the stored session, with no network call. Without one, any cache left behind is cleared. */
+export function restoreSession() {
+  return async (dispatch, getState, { adapters }) => {
+    const token = await adapters.secureStorage.getItem(SESSION_TOKEN_KEY);
+    dispatch(token ? sessionStarted(token) : sessionEnded({ reason: "absent" }));
+  };
+}
+
+/** Starts a session from the `{token, user}` response of a sign-in. */
+export function startSession({ token, user }) {
+  return async (dispatch, getState, { adapters }) => {
+    await adapters.secureStorage.setItem(SESSION_TOKEN_KEY, token);
+    dispatch(api.util.upsertQueryEntries([{ endpointName: "getMe", arg: undefined, value: user }]));
+    dispatch(sessionStarted(token));
+  };
+}
+
+/** Listener that removes the token and the cache, whatever ended the session. */
+export const sessionCleanupListener = {
+  actionCreator: sessionEnded,
+  effect: async (action, { dispatch, extra }) => {
+    dispatch(api.util.resetApiState());
+    await extra.adapters.secureStorage.removeItem(SESSION_TOKEN_KEY);
+    await extra.flushPersistedState();
+  },
+};
