@@ -1,0 +1,30 @@
+import { Text } from "react-native";
+
+import { useColor, useTheme } from "../../Theme/theme";
+
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5 };
+
+export default function AppText({
+  variant = "body",
+  color = "text",
+  weight,
+  align,
+  style,
+  ...textProps
+}) {
+  const { typography, fonts } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: useColor(color) },
+        weight && { fontFamily: fonts[weight] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

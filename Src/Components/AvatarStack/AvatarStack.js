@@ -1,0 +1,23 @@
+import { View } from "react-native";
+
+import Avatar from "../Avatar/Avatar";
+
+const OVERLAP_RATIO = 0.16;
+
+export default function AvatarStack({ people, size = 36, ringColor, style }) {
+  return (
+    <View style={[{ flexDirection: "row" }, style]}>
+      {people.map((person, index) => (
+        // Index keys let a recycled list row reuse its avatars.
+        <Avatar
+          key={index}
+          person={person}
+          size={size}
+          ring
+          ringColor={ringColor}
+          style={index > 0 && { marginStart: -size * OVERLAP_RATIO }}
+        />
+      ))}
+    </View>
+  );
+}

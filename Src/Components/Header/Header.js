@@ -1,0 +1,71 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useTheme } from "../../Theme/theme";
+import AppText from "../AppText/AppText";
+import Gradient from "../Gradient/Gradient";
+import IconButton from "../IconButton/IconButton";
+import useStyles from "./HeaderStyles";
+
+export default function Header({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  leading,
+  actions,
+  flush = false,
+  children,
+  style,
+}) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={styles.shadow}>
+      <Gradient
+        style={[
+          styles.header,
+          { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) },
+          flush && styles.flush,
+          style,
+        ]}
+      >
+        <View style={styles.titleRow}>
+          {onBack && (
+            <IconButton icon="arrow-left" label="Back" variant="onNavy" onPress={onBack} />
+          )}
+          {onClose && <IconButton icon="close" label="Close" variant="onNavy" onPress={onClose} />}
+          {leading}
+          <View style={styles.titles}>
+            <AppText
+              role="heading"
+              variant="heading"
+              color="onNavy"
+              align="left"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText
+                variant="caption"
+                color="onNavySecondary"
+                align="left"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+        {children}
+      </Gradient>
+    </View>
+  );
+}

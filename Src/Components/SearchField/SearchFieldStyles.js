@@ -1,0 +1,6 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ spacing, touchTarget }) => ({
+  input: { minHeight: touchTarget },
+  clearButton: { marginEnd: -spacing.lg },
+}));

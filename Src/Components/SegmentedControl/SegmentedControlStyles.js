@@ -1,0 +1,20 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ colors, radii, shadows, spacing, touchTarget }) => ({
+  track: {
+    flexDirection: "row",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryTint,
+  },
+  navyTrack: { backgroundColor: colors.navyOverlay },
+  segment: { flex: 1, minHeight: touchTarget, paddingVertical: spacing.xs },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.badge,
+  },
+  selectedThumb: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selectedNavyThumb: { backgroundColor: colors.white },
+}));

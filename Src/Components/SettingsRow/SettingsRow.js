@@ -1,0 +1,83 @@
+import { Switch, View } from "react-native";
+
+import { useTheme } from "../../Theme/theme";
+import AppText from "../AppText/AppText";
+import Icon from "../Icon/Icon";
+import SpringPressable from "../SpringPressable/SpringPressable";
+import useStyles from "./SettingsRowStyles";
+
+/** `trailing` renders outside the row's pressable area, so it may hold controls of its own. */
+export default function SettingsRow({
+  icon,
+  leading,
+  label,
+  description,
+  value,
+  onPress,
+  switchValue = false,
+  onSwitchChange,
+  trailing,
+  destructive = false,
+  chevron = !destructive,
+  disabled = false,
+  style,
+  ...pressableProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const accentColor = disabled ? "textSecondary" : destructive && "error";
+
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={accentColor || "primary"} />}
+      {leading}
+      <View style={styles.texts}>
+        <AppText weight="medium" align="left" color={accentColor || "text"}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="caption" align="left" color="textSecondary">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {onPress && chevron && <Icon name="chevron-right" color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, style]}>
+      {onPress ? (
+        <SpringPressable
+          aria-label={[label, value, description].filter(Boolean).join(", ")}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.content}
+          {...pressableProps}
+        >
+          {content}
+        </SpringPressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {onSwitchChange && (
+        <Switch
+          aria-label={label}
+          value={switchValue}
+          onValueChange={onSwitchChange}
+          disabled={disabled}
+          trackColor={{ false: colors.inputBorder, true: colors.switchTrack }}
+          thumbColor={colors.white}
+          ios_backgroundColor={colors.inputBorder}
+          style={styles.switch}
+        />
+      )}
+      {trailing}
+    </View>
+  );
+}

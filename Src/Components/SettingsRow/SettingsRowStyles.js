@@ -1,0 +1,16 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ spacing }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "50%" },
+  switch: { alignSelf: "center" },
+}));

@@ -1,0 +1,36 @@
+import { useEffect } from "react";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+
+import { useColor } from "../../Theme/theme";
+
+const PULSE_DURATION_MS = 800;
+
+export default function Skeleton({
+  width = "100%",
+  height = 12,
+  radius = height / 2,
+  color = "primaryTint",
+  style,
+}) {
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: useColor(color) },
+        style,
+        pulseStyle,
+      ]}
+    />
+  );
+}

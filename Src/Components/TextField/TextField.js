@@ -1,0 +1,90 @@
+import { useContext, useState } from "react";
+import { View } from "react-native";
+
+import { useTheme } from "../../Theme/theme";
+import AppText from "../AppText/AppText";
+import FieldError from "../FieldError/FieldError";
+import Icon from "../Icon/Icon";
+import InputComponentContext from "./InputComponentContext";
+import useStyles from "./TextFieldStyles";
+
+export default function TextField({
+  label,
+  hideLabel = false,
+  optional = false,
+  icon,
+  trailing,
+  error,
+  hint,
+  counter,
+  multiline = false,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const Input = useContext(InputComponentContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <AppText variant="label" aria-hidden>
+          {label}
+          {optional && <AppText color="textSecondary"> (optional)</AppText>}
+        </AppText>
+      )}
+      <View
+        style={[
+          styles.frame,
+          multiline && styles.multilineFrame,
+          isFocused && styles.focusedFrame,
+          error && styles.errorFrame,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} color={isFocused ? "primary" : "textSecondary"} />}
+        <Input
+          aria-label={label}
+          multiline={multiline}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? "dark" : "light"}
+          maxFontSizeMultiplier={2}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            multiline ? styles.multilineInput : styles.singleLineInput,
+            inputStyle,
+          ]}
+          {...inputProps}
+        />
+        {counter && (
+          <AppText variant="caption" color={error ? "error" : "textSecondary"} align="right">
+            {counter}
+          </AppText>
+        )}
+        {trailing}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+// The names that the server gives to accounts with no name of their own.
+const PLACEHOLDER_NAMES = ["New member", "Deleted member"];
+
+function splitWords(displayName) {
+  return displayName.trim().split(/\s+/);
+}
+
+/** Accepts a Person (`id`) or a list item about a member (`userId`). */
+export function getPersonId(person) {
+  return person.userId ?? person.id;
+}
+
+export function getFirstName(displayName) {
+  return PLACEHOLDER_NAMES.includes(displayName) ? displayName : splitWords(displayName)[0];
+}
+
+/** The first letters of the first and last words, or the first symbol of a name with no letters. */
+export function getInitials(displayName) {
+  const letters = splitWords(displayName).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  if (letters.length === 0) return Array.from(displayName.trim())[0] ?? "";
+  return (letters.length === 1 ? letters[0] : letters[0] + letters.at(-1)).toUpperCase();
+}
+
+/** "You" for the viewer, the full name when the first name is shared, otherwise the first name. */
+export function getShortName(person, { viewerId, sharedFirstNames = [] } = {}) {
+  if (getPersonId(person) === viewerId) return "You";
+  const firstName = getFirstName(person.displayName);
+  return sharedFirstNames.includes(firstName) ? person.displayName : firstName;
+}
