@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Icon from "../Components/Icon/Icon";
+import ProfileLoading from "../Screens/Auth/ProfileLoading/ProfileLoading";
+import { useTheme } from "../Theme/theme";
+import useStyles from "./MainTabsStyles";
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 60;
+
+const TAB_ICONS = {
+  Groups: "account-group",
+  Requests: "inbox-arrow-down",
+  You: "account-circle",
+};
+
+export default function MainTabs() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  const getScreenOptions = ({ route }) => ({
+    headerShown: false,
+    tabBarAccessibilityLabel: route.name,
+    tabBarActiveTintColor: colors.primary,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarItemStyle: styles.item,
+    tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: styles.badge,
+    tabBarIcon: ({ color, focused }) => (
+      <Icon name={`${TAB_ICONS[route.name]}${focused ? "" : "-outline"}`} size={24} color={color} />
+    ),
+  });
+
+  return (
+    <Tabs.Navigator screenOptions={getScreenOptions}>
+      <Tabs.Screen name="Groups" component={ProfileLoading} />
+    </Tabs.Navigator>
+  );
+}
