@@ -1,0 +1,4 @@
+export const socket = {
+  /** @returns {WebSocket} */
+  open: (url) => new WebSocket(url),
+};

@@ -1,0 +1,14 @@
+import "@shopify/flash-list/jestSetup";
+
+// FlashList's setup also replaces the list with an export that version 2.0.2 does not have.
+jest.dontMock("@shopify/flash-list");
+
+jest.mock("@gorhom/bottom-sheet", () => require("./Mocks/bottomSheet"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-reanimated", () => require("./Mocks/reanimated"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);

@@ -1,0 +1,54 @@
+const path = require("node:path");
+
+const { AxeBuilder } = require("@axe-core/playwright");
+const { expect } = require("@playwright/test");
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const FAILING_IMPACTS = ["serious", "critical"];
+const MAX_CAPTURE_ATTEMPTS = 8;
+
+/** Repeats the screenshot until two in a row are equal, so that no transition is in the picture. */
+async function saveStableScreenshot(page, name) {
+  const options = { path: path.join(OUTPUT_DIRECTORY, `${name}.png`), animations: "disabled" };
+  let previousImage = await page.screenshot(options);
+  for (let attempt = 1; attempt < MAX_CAPTURE_ATTEMPTS; attempt += 1) {
+    const image = await page.screenshot(options);
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
+}
+
+async function scanAccessibility(page, name) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    // Legacy mode skips the second page that axe opens to merge the results of frames.
+    .setLegacyMode()
+    .analyze();
+  const descriptions = violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+  expect.soft(descriptions, `axe violations in ${name}`).toEqual([]);
+}
+
+/** Saves screenshots/{name}.png, and fails the test on a serious or critical axe violation. */
+async function captureState(page, name) {
+  await saveStableScreenshot(page, name);
+  await scanAccessibility(page, name);
+}
+
+/** Captures a content state in light, in dark ({name}-dark) and at 320 pt ({name}-narrow). */
+async function captureContent(page, name) {
+  await captureState(page, name);
+
+  await page.emulateMedia({ colorScheme: "dark" });
+  await captureState(page, `${name}-dark`);
+  await page.emulateMedia({ colorScheme: "light" });
+
+  const viewport = page.viewportSize();
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveStableScreenshot(page, `${name}-narrow`);
+  await page.setViewportSize(viewport);
+}
+
+module.exports = { captureContent, captureState };

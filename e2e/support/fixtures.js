@@ -1,0 +1,52 @@
+const { expect, test: baseTest } = require("@playwright/test");
+
+const { createApiClient } = require("./apiClient");
+const capture = require("./capture");
+const { configurePreview, ...device } = require("./device");
+const { apiUrl, appUrl } = require("./settings");
+
+// Chromium logs each refused or dropped call, which tests cause on purpose.
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+function createStorageState(member) {
+  const localStorage = member ? [{ name: "sessionToken", value: member.token }] : [];
+  return { cookies: [], origins: [{ origin: appUrl, localStorage }] };
+}
+
+function collectErrors(page, errorMessages) {
+  page.on("pageerror", (error) => errorMessages.push(error.stack));
+  page.on("console", (message) => {
+    if (message.type() === "error" && !NETWORK_LOG_PATTERN.test(message.text())) {
+      errorMessages.push(message.text());
+    }
+  });
+}
+
+const test = baseTest.extend({
+  api: ({ request }, provide) => provide(createApiClient(request)),
+
+  /**
+   * `openApp(member?, {link?, beforeLoad?})` starts the app on a phone of its own and returns the
+   * page. `member` signs it in, `link` is the URL that launches it, `beforeLoad(page)` runs first.
+   */
+  openApp: async ({ browser }, provide) => {
+    const contexts = [];
+    const errorMessages = [];
+
+    await provide(async (member, { link, beforeLoad } = {}) => {
+      const context = await browser.newContext({ storageState: createStorageState(member) });
+      contexts.push(context);
+      await context.addInitScript(configurePreview, apiUrl);
+      const page = await context.newPage();
+      collectErrors(page, errorMessages);
+      await beforeLoad?.(page);
+      await page.goto(link ? new URL(link).pathname : "/");
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errorMessages, "uncaught exceptions and console errors").toEqual([]);
+  },
+});
+
+module.exports = { expect, test, ...capture, ...device };

@@ -1,0 +1,37 @@
+const { existsSync } = require("node:fs");
+const path = require("node:path");
+
+const { env } = process;
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+const DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/nods_dev";
+
+const apiPort = Number(env.E2E_API_PORT ?? 8100);
+const appPort = Number(env.E2E_APP_PORT ?? 8101);
+
+function findChromium() {
+  const executablePath = env.PATH.split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(`None of ${CHROMIUM_COMMANDS.join(", ")} is on PATH. Set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}
+
+/** A database of this run's own, on the server that DATABASE_URL names. */
+function getDatabaseUrl() {
+  const url = new URL(env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  url.pathname = `nods_e2e_${apiPort}_${process.pid}`;
+  return url.href;
+}
+
+module.exports = {
+  apiPort,
+  apiUrl: `http://localhost:${apiPort}`,
+  appPort,
+  appUrl: env.E2E_APP_URL ?? `http://localhost:${appPort}`,
+  shouldExportApp: !env.E2E_APP_URL,
+  chromiumPath: env.CHROMIUM_PATH ?? findChromium(),
+  databaseUrl: getDatabaseUrl(),
+};

@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  "@expo",
+  "@gorhom",
+  "@react-native",
+  "@react-navigation",
+  "@reduxjs",
+  "@shopify",
+  "expo",
+  "immer",
+  "react-native",
+  "react-redux",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver",
+    modulePathIgnorePatterns: ["<rootDir>/server/.venv", "/dist/_expo/"],
+    testMatch: ["<rootDir>/**/*.test.js"],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/dev/Testing/mockNativeModules.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/dev/Testing/setUpTests.js"],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: "1500MB",
+};

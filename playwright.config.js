@@ -1,0 +1,50 @@
+const { defineConfig } = require("@playwright/test");
+
+const settings = require("./e2e/support/settings");
+
+const apiServer = {
+  command: `.venv/bin/python -m dev --port ${settings.apiPort} --no-seed --drop-database-on-exit`,
+  cwd: "server",
+  env: { DATABASE_URL: settings.databaseUrl },
+  url: `${settings.apiUrl}/dev/accounts`,
+  timeout: 120_000,
+  gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
+};
+
+const appServer = {
+  command: "npx expo export --platform web && node ../e2e/support/serveExport.js",
+  cwd: "dev",
+  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  url: settings.appUrl,
+  timeout: 600_000,
+};
+
+module.exports = defineConfig({
+  projects: [
+    { name: "flows", testDir: "e2e", testIgnore: "**/screenshots/**" },
+    { name: "screenshots", testDir: "e2e/screenshots" },
+  ],
+  testMatch: "*.spec.js",
+  outputDir: `test-results/${settings.apiPort}`,
+  forbidOnly: true,
+  fullyParallel: true,
+  workers: 2,
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: settings.appUrl,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    permissions: ["clipboard-read", "clipboard-write"],
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: settings.chromiumPath,
+      args: ["--disable-background-networking", "--disable-component-update", "--no-pings"],
+    },
+  },
+  webServer: settings.shouldExportApp ? [apiServer, appServer] : [apiServer],
+});
