@@ -1,16 +1,29 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { parseLink } from "../Utils/links";
 import { sessionEnded } from "./sessionSlice";
 
 const REASONS_THAT_CLEAR_THE_LINK = ["signed_out", "account_deleted"];
 
-/** A link that waits for sign-in or unlock. It is persisted, so it survives a restart. */
+/**
+ * A link that waits for sign-in or unlock. It is persisted, so it survives a restart.
+ *
+ * Android repeats the initial URL when it restores the app from the recent apps list. After a
+ * sign-out that URL is stale, or it would add the next user to the previous user's group.
+ */
 export const pendingLinkSlice = createSlice({
   name: "pendingLink",
-  initialState: { link: null },
+  initialState: { link: null, initialUrl: null, isInitialUrlStale: false },
   reducers: {
-    linkReceived: (state, { payload: link }) => {
-      state.link = link;
+    /** The payload is the URL that launched the app, or null. */
+    initialUrlRead: (state, { payload: url }) => {
+      if (state.isInitialUrlStale && url === state.initialUrl) return;
+      state.initialUrl = url;
+      state.isInitialUrlStale = false;
+      state.link = parseLink(url ?? "") ?? state.link;
+    },
+    urlReceived: (state, { payload: url }) => {
+      state.link = parseLink(url) ?? state.link;
     },
     linkCleared: (state) => {
       state.link = null;
@@ -18,7 +31,9 @@ export const pendingLinkSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(sessionEnded, (state, { payload: { reason } }) => {
-      if (REASONS_THAT_CLEAR_THE_LINK.includes(reason)) state.link = null;
+      if (!REASONS_THAT_CLEAR_THE_LINK.includes(reason)) return;
+      state.link = null;
+      state.isInitialUrlStale = true;
     });
   },
   selectors: {
@@ -26,5 +41,5 @@ export const pendingLinkSlice = createSlice({
   },
 });
 
-export const { linkCleared, linkReceived } = pendingLinkSlice.actions;
+export const { initialUrlRead, linkCleared, urlReceived } = pendingLinkSlice.actions;
 export const { selectPendingLink } = pendingLinkSlice.selectors;
