@@ -4,6 +4,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { DialogProvider } from "../Components/Dialog/Dialog";
 import { useAuthStatus } from "../Hooks/useAuthStatus";
 import { useTheme } from "../Theme/theme";
+import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
 
 function createNavigationTheme({ colors, isDark }) {
@@ -17,7 +18,7 @@ export default function AppNavigation() {
   const authStatus = useAuthStatus();
 
   return (
-    <NavigationContainer theme={createNavigationTheme(theme)}>
+    <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)}>
       <DialogProvider>
         <BottomSheetModalProvider>
           <RootStack authStatus={authStatus} />
