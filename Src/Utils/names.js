@@ -1,5 +1,6 @@
 // The names that the server gives to accounts with no name of their own.
-const PLACEHOLDER_NAMES = ["New member", "Deleted member"];
+const DELETED_ACCOUNT_NAME = "Deleted member";
+const PLACEHOLDER_NAMES = ["New member", DELETED_ACCOUNT_NAME];
 
 function splitWords(displayName) {
   return displayName.trim().split(/\s+/);
@@ -8,6 +9,10 @@ function splitWords(displayName) {
 /** Accepts a Person (`id`) or a list item about a member (`userId`). */
 export function getPersonId(person) {
   return person.userId ?? person.id;
+}
+
+export function isDeletedAccount(person) {
+  return person.displayName === DELETED_ACCOUNT_NAME;
 }
 
 export function getFirstName(displayName) {

@@ -1,0 +1,8 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ spacing }) => ({
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs },
+  wrappingRow: { flexWrap: "wrap" },
+  recipient: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.xs },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,14 @@
+import Avatar from "../Avatar/Avatar";
+import SettingsRow from "../SettingsRow/SettingsRow";
+
+export default function MemberRow({ member, isViewer = false, ...rowProps }) {
+  const label = isViewer ? `${member.displayName} (you)` : member.displayName;
+  return (
+    <SettingsRow
+      leading={<Avatar person={member} size={36} />}
+      label={label}
+      chevron={false}
+      {...rowProps}
+    />
+  );
+}

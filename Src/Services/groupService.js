@@ -1,0 +1,38 @@
+import { api } from "./api";
+
+/** @typedef {import("./apiTypes").components["schemas"]["Group"]} Group */
+
+export const groupService = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** The single source of each group's data. */
+    getGroups: build.query({
+      query: () => ({ url: "/groups" }),
+      providesTags: ["Groups"],
+      keepUnusedDataFor: Infinity,
+    }),
+    createGroup: build.mutation({
+      query: ({ name, timeZone }) => ({ url: "/groups", method: "POST", data: { name, timeZone } }),
+      // Also invalidated on an error: a call with no response may have created the group.
+      invalidatesTags: ["Groups"],
+    }),
+  }),
+});
+
+/** Adds `group` to the cached list, or replaces the cached copy. */
+export function upsertCachedGroup(group) {
+  return groupService.util.updateQueryData("getGroups", undefined, ({ items }) => {
+    const index = items.findIndex(({ id }) => id === group.id);
+    if (index === -1) items.unshift(group);
+    else items[index] = group;
+  });
+}
+
+/** Applies `recipe` to a draft of the cached group, if there is one. */
+export function updateCachedGroup(groupId, recipe) {
+  return groupService.util.updateQueryData("getGroups", undefined, ({ items }) => {
+    const group = items.find(({ id }) => id === groupId);
+    if (group) recipe(group);
+  });
+}
+
+export const { useCreateGroupMutation, useGetGroupsQuery } = groupService;
