@@ -3,8 +3,8 @@ import { Keyboard, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import useAnnouncement from "../../Hooks/useAnnouncement";
-import useBackHandler from "../../Hooks/useBackHandler";
+import { useAnnouncement } from "../../Utils/useAnnouncement";
+import { useBackHandler } from "../../Utils/useBackHandler";
 import AppText from "../AppText/AppText";
 import Button from "../Button/Button";
 import IconDisc from "../IconDisc/IconDisc";

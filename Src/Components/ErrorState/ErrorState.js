@@ -1,5 +1,5 @@
-import useAnnouncement from "../../Hooks/useAnnouncement";
 import { getErrorMessage } from "../../Utils/errors";
+import { useAnnouncement } from "../../Utils/useAnnouncement";
 import AppText from "../AppText/AppText";
 import Button from "../Button/Button";
 import Card from "../Card/Card";

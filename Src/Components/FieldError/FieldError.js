@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import useAnnouncement from "../../Hooks/useAnnouncement";
+import { useAnnouncement } from "../../Utils/useAnnouncement";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import useStyles from "./FieldErrorStyles";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import useAnnouncement from "../../Hooks/useAnnouncement";
 import { useColor } from "../../Theme/theme";
 import { TONES } from "../../Theme/tones";
+import { useAnnouncement } from "../../Utils/useAnnouncement";
 import AppText from "../AppText/AppText";
 import Button from "../Button/Button";
 import Icon from "../Icon/Icon";

@@ -8,8 +8,8 @@ import { useEffect, useRef } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import useBackHandler from "../../Hooks/useBackHandler";
 import { useTheme } from "../../Theme/theme";
+import { useBackHandler } from "../../Utils/useBackHandler";
 import AppText from "../AppText/AppText";
 import IconButton from "../IconButton/IconButton";
 import InputComponentContext from "../TextField/InputComponentContext";

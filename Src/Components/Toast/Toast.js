@@ -3,9 +3,9 @@ import { Pressable, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import useAnnouncement from "../../Hooks/useAnnouncement";
 import { useTheme } from "../../Theme/theme";
 import { TONES } from "../../Theme/tones";
+import { useAnnouncement } from "../../Utils/useAnnouncement";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import useStyles from "./ToastStyles";

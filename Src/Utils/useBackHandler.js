@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
 /** While `isActive`, Android's Back button calls `onBack` instead of navigating. */
-export default function useBackHandler(isActive, onBack) {
+export function useBackHandler(isActive, onBack) {
   const handleBack = useEffectEvent(() => {
     onBack();
     return true;

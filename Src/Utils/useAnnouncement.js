@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
 /** Has the screen reader speak `message` whenever it changes. iOS has no live regions. */
-export default function useAnnouncement(message) {
+export function useAnnouncement(message) {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
