@@ -1,0 +1,1 @@
+"""The Nods API server."""

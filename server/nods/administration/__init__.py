@@ -1,0 +1,1 @@
+"""Group settings, roles, departures and deletion."""

@@ -1,0 +1,1 @@
+"""Email-code sign-in, sessions and device credentials."""

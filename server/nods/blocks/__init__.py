@@ -1,0 +1,1 @@
+"""Blocking another member."""

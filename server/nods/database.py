@@ -1,0 +1,97 @@
+import asyncio
+from collections.abc import AsyncIterator, Callable, Mapping
+from contextlib import asynccontextmanager
+from typing import Any
+
+from sqlalchemy import URL, Executable, Result, make_url
+from sqlalchemy.ext.asyncio import create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from nods.settings import DatabaseSettings
+
+# Below the app's 10 s request timeout, so that the app receives the 503.
+POOL_TIMEOUT_SECONDS = 8
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 3,
+    "tcp_user_timeout": 5000,
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "client_encoding": "utf8",
+    "options": "-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=30s",
+}
+
+
+class PoolTimeoutError(Exception):
+    """No database connection became free in time."""
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class SessionPool:
+    def __init__(self, settings: DatabaseSettings, **engine_options: Any) -> None:
+        self.engine = create_async_engine(
+            build_engine_url(settings.database_url),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            connect_args=CONNECTION_PARAMETERS,
+            hide_parameters=True,
+            **engine_options,
+        )
+        # SQLAlchemy's pool lets new callers overtake waiting ones; a semaphore keeps the order.
+        self._semaphore = asyncio.Semaphore(settings.database_pool_size)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from error
+        try:
+            async with AsyncSession(self.engine, expire_on_commit=False) as session:
+                yield session
+        finally:
+            self._semaphore.release()
+
+
+class Database:
+    """Hold one session at a time: a task that waits for a second one can exhaust the pool."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self._read_pool = SessionPool(
+            settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        )
+        self._write_pool = SessionPool(settings)
+        # Called with each committed session, to start work that its services left in `info`.
+        self.commit_handlers: list[Callable[[AsyncSession], None]] = []
+
+    @asynccontextmanager
+    async def open_read_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield an autocommit session, which saves the BEGIN and ROLLBACK round trips."""
+        async with self._read_pool.open_session() as session:
+            yield session
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on normal exit and rolls back on an exception."""
+        async with self._write_pool.open_session() as session:
+            yield session
+            await session.commit()
+        for handle_commit in self.commit_handlers:
+            handle_commit(session)
+
+    async def close(self) -> None:
+        await self._read_pool.engine.dispose()
+        await self._write_pool.engine.dispose()
+
+
+async def execute(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> Result[Any]:
+    """Run a column select, DML or text statement. `session.exec` is for selects of whole models."""
+    if session.new or session.dirty or session.deleted:
+        await session.flush()
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)

@@ -1,0 +1,1 @@
+"""Giving, the feed, search, tags and reactions."""

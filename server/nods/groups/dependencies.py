@@ -1,0 +1,44 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from sqlalchemy import exists
+
+from nods.auth.dependencies import BearerCredentials, identify_caller, limit_write_rate
+from nods.auth.sessions import IS_VALID_SESSION, check_session
+from nods.context import DbSession, get_app_context
+from nods.database import execute
+from nods.groups.access import SELECT_MEMBER, GroupNotFoundError, Member, require_admin
+
+SELECT_SIGNED_IN_MEMBER = SELECT_MEMBER.where(exists().where(IS_VALID_SESSION))
+
+
+async def get_current_member(
+    request: Request, group_id: UUID, credentials: BearerCredentials, session: DbSession
+) -> Member:
+    """Check the session and the membership of the path's `group_id` in one query."""
+    caller = identify_caller(request, credentials)
+    now = get_app_context(request.app).clock.now()
+    parameters = {
+        "group_id": group_id,
+        "user_id": caller.user_id,
+        "session_id": caller.session_id,
+        "now": now,
+    }
+    row = (await execute(session, SELECT_SIGNED_IN_MEMBER, parameters)).first()
+    if row is None:
+        await check_session(session, caller=caller, now=now)
+        raise GroupNotFoundError
+    limit_write_rate(request, caller)
+    return Member(*row)
+
+
+CurrentMember = Annotated[Member, Depends(get_current_member)]
+
+
+async def get_current_admin(member: CurrentMember) -> Member:
+    require_admin(member.role)
+    return member
+
+
+CurrentAdmin = Annotated[Member, Depends(get_current_admin)]

@@ -1,0 +1,1 @@
+"""The append-only history of gifts and allowances, and the rules that produce it."""

@@ -1,0 +1,1 @@
+"""Reports of gifts, requests and members."""

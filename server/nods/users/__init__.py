@@ -1,0 +1,1 @@
+"""User records, tiers and the public view of a person."""

@@ -1,0 +1,1 @@
+"""Wallet passes and their web service."""
