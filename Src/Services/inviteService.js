@@ -1,4 +1,5 @@
 import { api } from "./api";
+import { upsertCachedGroup } from "./groupService";
 
 const getInviteTags = (result, error, { groupId }) => [{ type: "Invites", id: groupId }];
 
@@ -16,7 +17,16 @@ export const inviteService = api.injectEndpoints({
       invalidatesTags: getInviteTags,
     }),
     acceptInvite: build.mutation({
-      query: (token) => ({ method: "POST", url: `/invites/${token}/accept` }),
+      /** Resolves once the group is in the cached list, where its screens read it. */
+      async queryFn(token, { dispatch }, extraOptions, sendRequest) {
+        const result = await sendRequest({ method: "POST", url: `/invites/${token}/accept` });
+        if (result.data) {
+          // A list requested before the join lacks the group, and would overwrite it.
+          await dispatch(api.util.getRunningQueryThunk("getGroups"));
+          dispatch(upsertCachedGroup(result.data));
+        }
+        return result;
+      },
       invalidatesTags: ["Groups"],
     }),
     resendInvite: build.mutation({
