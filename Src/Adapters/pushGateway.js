@@ -41,6 +41,7 @@ export const pushGateway = {
 
   /** Needs no call to the API. It also removes the notifications already delivered. */
   async unregister() {
+    Notifications.clearLastNotificationResponse();
     await Notifications.dismissAllNotificationsAsync();
     await Notifications.unregisterForNotificationsAsync();
   },

@@ -1,1 +1,5 @@
-export const NOTIFICATION_ROUTES = [];
+import NotificationSettings from "../Screens/NotificationSettings/NotificationSettings";
+
+export const NOTIFICATION_ROUTES = [
+  { name: "NotificationSettings", component: NotificationSettings },
+];

@@ -2,6 +2,21 @@ import { api, CURSOR_PAGING } from "./api";
 
 /** @typedef {import("./apiTypes").components["schemas"]["GiftRequest"]} GiftRequest */
 
+/** Applies a declined or cancelled request at once, so that its card does not await the refetch. */
+async function updateListedRequest(direction, { dispatch, queryFulfilled }) {
+  // The caller of the mutation reports an error.
+  const result = await queryFulfilled.catch(() => null);
+  if (!result) return;
+  dispatch(
+    api.util.updateQueryData("getRequests", direction, ({ pages }) => {
+      const request = pages.flatMap(({ items }) => items).find(({ id }) => id === result.data.id);
+      if (request?.state !== "open") return;
+      Object.assign(request, result.data);
+      pages[0].openCount -= 1;
+    }),
+  );
+}
+
 /** Paying is a gift, so it is sent by the gift submission code, under an idempotency key. */
 export const requestService = api.injectEndpoints({
   endpoints: (build) => ({
@@ -29,10 +44,12 @@ export const requestService = api.injectEndpoints({
     }),
     declineRequest: build.mutation({
       query: (requestId) => ({ url: `/requests/${requestId}/decline`, method: "POST" }),
+      onQueryStarted: (requestId, lifecycle) => updateListedRequest("incoming", lifecycle),
       invalidatesTags: ["Requests"],
     }),
     cancelRequest: build.mutation({
       query: (requestId) => ({ url: `/requests/${requestId}/cancel`, method: "POST" }),
+      onQueryStarted: (requestId, lifecycle) => updateListedRequest("outgoing", lifecycle),
       invalidatesTags: ["Requests"],
     }),
   }),

@@ -15,7 +15,7 @@ export function createTestTransport({ baseUrl, network }) {
     if (!network.isOnline) {
       throw new AxiosError("The fake network is offline", AxiosError.ERR_NETWORK, config);
     }
-    return sendOverNodeHttp({ ...config, httpAgent, proxy: false });
+    return sendOverNodeHttp({ ...config, httpAgent, maxRedirects: 0, proxy: false });
   }
 
   const listDelayedSockets = (delay) =>

@@ -25,7 +25,10 @@ export const publicRoutes = {
 
   "POST /auth/verify": ({ state, body }) => {
     const challenge = findById(state.challenges, body.challengeId);
-    if (challenge.isUsed || challenge.code !== body.code.replaceAll(" ", "")) {
+    if (challenge.isUsed) {
+      throw new ApiError(422, "code_expired", "That code has expired. Ask for a new one.");
+    }
+    if (challenge.code !== body.code.replaceAll(" ", "")) {
       throw new ApiError(422, "wrong_code", "That code isn’t right.");
     }
     challenge.isUsed = true;

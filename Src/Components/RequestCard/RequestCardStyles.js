@@ -1,0 +1,14 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.md },
+  summary: { gap: spacing.md },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1 },
+  // A right-to-left name must not reorder the English sentence around it.
+  headline: { writingDirection: "ltr" },
+  details: { flexDirection: "row", flexWrap: "wrap" },
+  groupName: { flexShrink: 1 },
+  actions: { flexDirection: "row", gap: spacing.sm },
+  action: { flex: 1 },
+}));

@@ -1,0 +1,82 @@
+import AppText from "../../Components/AppText/AppText";
+import Header from "../../Components/Header/Header";
+import QueryContent from "../../Components/QueryContent/QueryContent";
+import RowGroup from "../../Components/RowGroup/RowGroup";
+import Screen from "../../Components/Screen/Screen";
+import SectionTitle from "../../Components/SectionTitle/SectionTitle";
+import SettingsRow from "../../Components/SettingsRow/SettingsRow";
+import { useNotificationSettings } from "../../Hooks/useNotificationSettings";
+import PermissionCard from "./PermissionCard";
+
+const NOTIFICATION_KINDS = [
+  {
+    name: "giftReceived",
+    icon: "gift-outline",
+    label: "Thanks",
+    description: "Someone gives you Nods",
+  },
+  {
+    name: "requestReceived",
+    icon: "inbox-arrow-down-outline",
+    label: "New requests",
+    description: "Someone asks you for Nods",
+  },
+  {
+    name: "requestDeclined",
+    icon: "close-circle-outline",
+    label: "Declined requests",
+    description: "Someone declines yours",
+  },
+];
+
+function GroupSwitchRow({ group, switchProps }) {
+  return (
+    <SettingsRow
+      icon={switchProps.switchValue ? "bell-outline" : "bell-off-outline"}
+      label={group.name}
+      value={switchProps.switchValue ? undefined : "Muted"}
+      {...switchProps}
+    />
+  );
+}
+
+function SettingsSections({ groups, getGroupSwitch, getKindSwitch }) {
+  return (
+    <>
+      <SectionTitle title="Tell me about" />
+      <RowGroup>
+        {NOTIFICATION_KINDS.map(({ name, ...rowProps }) => (
+          <SettingsRow key={name} {...rowProps} {...getKindSwitch(name)} />
+        ))}
+      </RowGroup>
+      {groups.length > 0 && (
+        <>
+          <SectionTitle title="From these groups" />
+          <RowGroup>
+            {groups.map((group) => (
+              <GroupSwitchRow key={group.id} group={group} switchProps={getGroupSwitch(group)} />
+            ))}
+          </RowGroup>
+          <AppText variant="caption" color="textSecondary" align="center">
+            A muted group’s thanks and requests still show up in Nods.
+          </AppText>
+        </>
+      )}
+    </>
+  );
+}
+
+export default function NotificationSettings({ navigation }) {
+  const { query, ...settings } = useNotificationSettings();
+
+  return (
+    <Screen
+      header={<Header title="Notifications" onBack={navigation.goBack} />}
+      onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
+    >
+      <PermissionCard />
+      <QueryContent query={query}>{() => <SettingsSections {...settings} />}</QueryContent>
+    </Screen>
+  );
+}

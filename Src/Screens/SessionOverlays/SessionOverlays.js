@@ -1,0 +1,31 @@
+import Dialog from "../../Components/Dialog/Dialog";
+import { useCanInterrupt } from "../../Hooks/useCanInterrupt";
+import { usePendingNotification } from "../../Hooks/usePendingNotification";
+import { usePushPrompt } from "../../Hooks/usePushPrompt";
+import { useTierCelebration } from "../../Hooks/useTierCelebration";
+import TierCelebration from "../TierCelebration/TierCelebration";
+
+/** Whatever appears without the user asking for it. Mount it only while signed in and unlocked. */
+export default function SessionOverlays() {
+  const canInterrupt = useCanInterrupt();
+  const celebration = useTierCelebration();
+  const pushPrompt = usePushPrompt();
+  usePendingNotification();
+
+  if (!canInterrupt) return null;
+  if (celebration.isDue) {
+    return <TierCelebration me={celebration.me} onFinish={celebration.finishCelebration} />;
+  }
+  return (
+    <Dialog
+      visible={pushPrompt.isDue}
+      icon="bell-ring-outline"
+      title="Don’t miss a thank-you"
+      message="Nods can tell you when someone thanks you, asks you for Nods or declines your request. Nothing else."
+      confirmLabel="Turn on notifications"
+      cancelLabel="Not now"
+      onConfirm={pushPrompt.acceptPrompt}
+      onCancel={pushPrompt.dismissPrompt}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { refetchRequested } from "../Store/connectionSlice";
+import { notificationReceived, viewerActivityOccurred } from "../Store/notificationSlice";
+import { api } from "./api";
+import { addGiftToCache, applyReactionChange, markGiftHidden } from "./giftCache";
+import { groupService } from "./groupService";
+
+const GROUP_TAG_TYPES = ["Members", "Invites", "Rankings", "Insights", "Reports"];
+
+const { invalidateTags } = api.util;
+
+/** Events are not replayed, so anything may have changed while no connection was listening. */
+function refetchAll({ dispatch }) {
+  dispatch(invalidateTags(["Me", "Groups", "Requests"]));
+  dispatch(refetchRequested());
+}
+
+const EVENT_HANDLERS = {
+  ready: refetchAll,
+  resync: refetchAll,
+
+  gift_created({ dispatch, viewerId }, { gift }) {
+    dispatch(addGiftToCache(gift));
+    if (gift.fromUser.id === viewerId || gift.toUser.id === viewerId) {
+      dispatch(invalidateTags(["Me", "Groups"]));
+      dispatch(viewerActivityOccurred());
+    }
+  },
+  reaction_changed: ({ dispatch, viewerId }, event) =>
+    dispatch(applyReactionChange(event, viewerId)),
+  gift_hidden: ({ dispatch }, event) => dispatch(markGiftHidden(event)),
+
+  group_added: ({ dispatch }) => dispatch(invalidateTags(["Groups"])),
+  group_changed: ({ dispatch }, { groupId }) =>
+    dispatch(invalidateTags(["Groups", ...GROUP_TAG_TYPES.map((type) => ({ type, id: groupId }))])),
+  group_removed({ dispatch }, { groupId }) {
+    dispatch(
+      groupService.util.updateQueryData("getGroups", undefined, (groups) => {
+        groups.items = groups.items.filter((group) => group.id !== groupId);
+      }),
+    );
+    dispatch(invalidateTags(["Groups", "Requests"]));
+  },
+
+  requests_changed({ dispatch }) {
+    dispatch(invalidateTags(["Requests"]));
+    dispatch(viewerActivityOccurred());
+  },
+  profile_changed: ({ dispatch }) => dispatch(invalidateTags(["Me"])),
+  notification: ({ dispatch }, { title, message, data }) =>
+    dispatch(notificationReceived({ title, message, data, isTapped: false })),
+};
+
+/** Thunk that applies one /events message to the store. A type from a newer server is ignored. */
+export function applyLiveEvent(event, viewerId) {
+  return (dispatch) => {
+    EVENT_HANDLERS[event.type]?.({ dispatch, viewerId }, event);
+  };
+}
