@@ -1,6 +1,19 @@
+import { File, Paths } from "expo-file-system";
+import * as Sharing from "expo-sharing";
 import { Share } from "react-native";
 
 export const sharing = {
-  // expo-sharing accepts only files on Android, so text uses React Native's share sheet.
-  shareText: (message) => Share.share({ message }),
+  /** Resolves to false when the user dismisses the sheet, which only iOS reports. */
+  async shareText(message) {
+    // expo-sharing accepts only files on Android, so text uses React Native's share sheet.
+    const { action } = await Share.share({ message });
+    return action !== Share.dismissedAction;
+  },
+
+  /** Downloads `url` to the cache and opens the share sheet. Rejects when the download fails. */
+  async shareDownload({ url, headers, fileName, mimeType }) {
+    const destination = new File(Paths.cache, fileName);
+    const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
+    await Sharing.shareAsync(file.uri, { mimeType });
+  },
 };

@@ -1,4 +1,9 @@
 import { createEmitter } from "./createEmitter";
+import { createFakeBiometrics } from "./createFakeBiometrics";
+import { createFakeCamera } from "./createFakeCamera";
+import { createFakePhotoPicker } from "./createFakePhotoPicker";
+import { createFakePushGateway } from "./createFakePushGateway";
+import { FakeSafeAreaProvider } from "./FakeSafeAreaProvider";
 
 export function createFakeStorage() {
   const values = new Map();
@@ -57,6 +62,53 @@ export function createFakeSharing() {
     sharedTexts: [],
     async shareText(message) {
       this.sharedTexts.push(message);
+      return true;
+    },
+    sharedDownloads: [],
+    shouldFailDownload: false,
+    async shareDownload(download) {
+      if (this.shouldFailDownload) throw new Error(`Unable to download url=${download.url}`);
+      this.sharedDownloads.push(download);
+    },
+  };
+}
+
+export function createFakeWallet() {
+  return {
+    addedPassUrls: [],
+    shouldFail: false,
+    async addPass(passUrl) {
+      if (this.shouldFail) throw new Error(`Unable to open passUrl=${passUrl}`);
+      this.addedPassUrls.push(passUrl);
+    },
+  };
+}
+
+/** Stands still until it is advanced. */
+export function createFakeClock() {
+  let wallMs = Date.now();
+  let monotonicMs = 0;
+
+  return {
+    getTime: () => ({ wallMs, monotonicMs }),
+    advance(durationMs) {
+      wallMs += durationMs;
+      monotonicMs += durationMs;
+    },
+    shiftWallTime(offsetMs) {
+      wallMs += offsetMs;
+    },
+  };
+}
+
+export function createFakeScreenPrivacy() {
+  return {
+    isEnabled: false,
+    async enable() {
+      this.isEnabled = true;
+    },
+    async disable() {
+      this.isEnabled = false;
     },
   };
 }
@@ -84,18 +136,30 @@ export function createFakeHaptics() {
   };
 }
 
-/** A controllable fake of every adapter but `http`. */
+/** A controllable fake of every adapter but `http` and `socket`. */
 export function createFakeAdapters() {
   return {
     appState: createFakeAppState(),
+    biometrics: createFakeBiometrics({ secretStorage: createFakeStorage() }),
+    camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
-    device: { createUuid: () => crypto.randomUUID(), getTimeZone: () => "Europe/London" },
+    clock: createFakeClock(),
+    device: {
+      createUuid: () => crypto.randomUUID(),
+      getAppVersion: () => "1.0.0",
+      getTimeZone: () => "Europe/London",
+    },
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
     network: createFakeNetwork(),
+    photoPicker: createFakePhotoPicker(),
+    pushGateway: createFakePushGateway(),
+    safeArea: { Provider: FakeSafeAreaProvider },
+    screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     splashScreen: { keepVisible() {}, hide() {} },
     storage: createFakeStorage(),
+    wallet: createFakeWallet(),
   };
 }

@@ -1,0 +1,16 @@
+import * as ScreenCapture from "expo-screen-capture";
+import { Platform } from "react-native";
+
+const MAX_BLUR_INTENSITY = 1;
+
+/** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+export const screenPrivacy = {
+  enable: () =>
+    Platform.OS === "ios"
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : ScreenCapture.preventScreenCaptureAsync(),
+  disable: () =>
+    Platform.OS === "ios"
+      ? ScreenCapture.disableAppSwitcherProtectionAsync()
+      : ScreenCapture.allowScreenCaptureAsync(),
+};

@@ -1,0 +1,16 @@
+import { useGetGroupsQuery } from "../Services/groupService";
+import { useMe } from "./useMe";
+import { useScreenQuery } from "./useScreenQuery";
+
+/** Everything on the card comes from the cache, so it also shows offline. */
+export function useCard(groupId) {
+  const me = useMe();
+  const query = useScreenQuery(useGetGroupsQuery());
+
+  return {
+    me,
+    query,
+    group: query.data?.items.find(({ id }) => id === groupId),
+    giveUrl: `${me.publicUrl}/give/${groupId}/${me.id}`,
+  };
+}

@@ -1,0 +1,28 @@
+import { BackHandler, TextInput } from "react-native";
+
+// The transform makes `body` the containing block of fixed elements, so they stay inside the frame.
+const PHONE_FRAME_CSS = `
+  html { background: #050608; }
+  body { max-width: 430px; margin: 0 auto; transform: translateZ(0); }
+  input:focus, textarea:focus { outline: none; }
+`;
+
+/** Supplies what react-native-web lacks, and limits the page to a phone's width. */
+export function preparePreview() {
+  // BottomSheetTextInput calls this on blur.
+  TextInput.State.currentlyFocusedInput = () => document.activeElement;
+
+  // The Escape key is the preview's Android Back: the most recent listener that returns true wins.
+  const backListeners = new Set();
+  BackHandler.addEventListener = (eventName, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  };
+  window.addEventListener("keyup", ({ key }) => {
+    if (key === "Escape") [...backListeners].reverse().some((listener) => listener());
+  });
+
+  document.head.append(
+    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS }),
+  );
+}
