@@ -1,0 +1,1 @@
+"""Notifications: who gets them, and their delivery by push."""

@@ -27,12 +27,16 @@ class RelayPushGateway:
     def __init__(self, *, relay_url: str, ios_bundle_id: str) -> None:
         self._endpoint_url = f"{relay_url.rstrip('/')}/api/push"
         self._ios_bundle_id = ios_bundle_id
-        self._client = httpx.AsyncClient(timeout=RELAY_TIMEOUT_SECONDS)
+        # Built once, because loading the certificates blocks the event loop.
+        self._ssl_context = httpx.create_ssl_context()
 
     async def send(self, message: PushMessage) -> None:
         body = {"notifications": [self._build_notification(message)]}
         try:
-            response = await self._client.post(self._endpoint_url, json=body)
+            async with httpx.AsyncClient(verify=self._ssl_context) as client:
+                response = await client.post(
+                    self._endpoint_url, json=body, timeout=RELAY_TIMEOUT_SECONDS
+                )
         except httpx.HTTPError as error:
             raise PushDeliveryError(f"Relay request failed: {error!r}") from error
         if not response.is_success:
@@ -47,9 +51,6 @@ class RelayPushGateway:
                 raise InvalidPushTokenError(f"Relay rejected the token: error={entry.error!r}")
             if entry.error:
                 raise PushDeliveryError(f"Relay could not deliver: error={entry.error!r}")
-
-    async def aclose(self) -> None:
-        await self._client.aclose()
 
     def _build_notification(self, message: PushMessage) -> dict[str, object]:
         # One token per call, because the relay masks tokens in the failures that it reports.

@@ -1,0 +1,1 @@
+"""Delivery of live events over WebSocket."""

@@ -1,0 +1,55 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from sqlalchemy.exc import DBAPIError
+from sqlmodel import select
+
+from nods.auth.models import AuthSession
+from nods.auth.sessions import Caller, decode_token
+from nods.context import AppContext
+from nods.database import PoolTimeoutError
+from nods.errors import UnauthorizedError
+from nods.groups.access import IS_ACTIVE_MEMBERSHIP
+from nods.groups.models import Membership
+from nods.sockets.hub import CloseCode, EventHub, SocketClosedError, Subscriber
+
+
+@asynccontextmanager
+async def open_subscription(
+    context: AppContext, hub: EventHub, *, token: str
+) -> AsyncIterator[Subscriber]:
+    """Yield a subscriber to the events of `token`'s user, or raise SocketClosedError."""
+    try:
+        caller = decode_token(token, context.settings.secret_key.get_secret_value())
+    except UnauthorizedError as error:
+        raise SocketClosedError(CloseCode.INVALID_SESSION) from error
+
+    await hub.wait_until_listening()
+    subscriber = hub.add_subscriber(user_id=caller.user_id, session_id=caller.session_id)
+    try:
+        auth_session, group_ids = await read_session_and_groups(context, caller)
+        now = context.clock.now()
+        if auth_session is None or auth_session.expires_at <= now:
+            raise SocketClosedError(CloseCode.INVALID_SESSION)
+        hub.subscribe_to_groups(subscriber, group_ids)
+        hub.schedule_expiry(subscriber, delay=auth_session.expires_at - now)
+        yield subscriber
+    finally:
+        hub.remove_subscriber(subscriber)
+
+
+async def read_session_and_groups(
+    context: AppContext, caller: Caller
+) -> tuple[AuthSession | None, list[UUID]]:
+    try:
+        async with context.database.open_read_session() as session:
+            auth_session = await session.get(AuthSession, caller.session_id)
+            group_ids = await session.exec(
+                select(Membership.group_id).where(
+                    IS_ACTIVE_MEMBERSHIP, Membership.user_id == caller.user_id
+                )
+            )
+            return auth_session, list(group_ids)
+    except (DBAPIError, PoolTimeoutError) as error:
+        raise SocketClosedError(CloseCode.TRY_AGAIN_LATER) from error
