@@ -3,7 +3,6 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
 import ErrorBoundary from "./Src/Components/ErrorBoundary/ErrorBoundary";
@@ -11,6 +10,7 @@ import { ToastProvider } from "./Src/Components/Toast/Toast";
 import { AdaptersContext } from "./Src/Hooks/useAdapters";
 import { useStartup } from "./Src/Hooks/useStartup";
 import AppNavigation from "./Src/Navigation/AppNavigation";
+import AppLockGate from "./Src/Screens/AppLock/AppLockGate";
 import { createAppStore } from "./Src/Store/createAppStore";
 import { FONT_ASSETS } from "./Src/Theme/fonts";
 
@@ -26,9 +26,11 @@ function AppContent({ splashScreen }) {
   if (!isReady) return null;
 
   return (
-    <ToastProvider>
-      <AppNavigation />
-    </ToastProvider>
+    <AppLockGate>
+      <ToastProvider>
+        <AppNavigation />
+      </ToastProvider>
+    </AppLockGate>
   );
 }
 
@@ -37,7 +39,7 @@ export default function App({ adapters }) {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <adapters.safeArea.Provider>
         <KeyboardProvider>
           {/* Every screen has a navy top edge, in both color schemes. */}
           <StatusBar style="light" />
@@ -49,7 +51,7 @@ export default function App({ adapters }) {
             </AdaptersContext>
           </ErrorBoundary>
         </KeyboardProvider>
-      </SafeAreaProvider>
+      </adapters.safeArea.Provider>
     </GestureHandlerRootView>
   );
 }

@@ -3,9 +3,12 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 
 import { DialogProvider } from "../Components/Dialog/Dialog";
 import { useAuthStatus } from "../Hooks/useAuthStatus";
+import { useIncomingLinks } from "../Hooks/usePendingLink";
+import InviteSheetProvider from "../Screens/InviteSheet/InviteSheetProvider";
 import { useTheme } from "../Theme/theme";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
+import SignedInEffects from "./SignedInEffects";
 
 function createNavigationTheme({ colors, isDark }) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -16,12 +19,17 @@ function createNavigationTheme({ colors, isDark }) {
 export default function AppNavigation() {
   const theme = useTheme();
   const authStatus = useAuthStatus();
+  const isSignedIn = authStatus === "signedIn";
+  useIncomingLinks();
 
   return (
     <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)}>
       <DialogProvider>
         <BottomSheetModalProvider>
-          <RootStack authStatus={authStatus} />
+          <InviteSheetProvider isSignedIn={isSignedIn}>
+            <RootStack authStatus={authStatus} />
+          </InviteSheetProvider>
+          {isSignedIn && <SignedInEffects />}
         </BottomSheetModalProvider>
       </DialogProvider>
     </NavigationContainer>

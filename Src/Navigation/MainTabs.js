@@ -2,7 +2,10 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "../Components/Icon/Icon";
-import ProfileLoading from "../Screens/Auth/ProfileLoading/ProfileLoading";
+import { useOpenRequestCount } from "../Hooks/useOpenRequestCount";
+import Groups from "../Screens/Groups/Groups";
+import Requests from "../Screens/Requests/Requests";
+import You from "../Screens/You/You";
 import { useTheme } from "../Theme/theme";
 import useStyles from "./MainTabsStyles";
 
@@ -20,6 +23,7 @@ export default function MainTabs() {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const openRequestCount = useOpenRequestCount();
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,
@@ -38,7 +42,18 @@ export default function MainTabs() {
 
   return (
     <Tabs.Navigator screenOptions={getScreenOptions}>
-      <Tabs.Screen name="Groups" component={ProfileLoading} />
+      <Tabs.Screen name="Groups" component={Groups} />
+      <Tabs.Screen
+        name="Requests"
+        component={Requests}
+        options={{
+          tabBarBadge: openRequestCount,
+          tabBarAccessibilityLabel: openRequestCount
+            ? `Requests, ${openRequestCount} waiting`
+            : "Requests",
+        }}
+      />
+      <Tabs.Screen name="You" component={You} />
     </Tabs.Navigator>
   );
 }

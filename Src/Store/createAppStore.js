@@ -3,13 +3,18 @@ import { persistReducer, persistStore } from "redux-persist";
 
 import { api } from "../Services/api";
 import { createHttpClient } from "../Services/sendRequest";
+import { appLockSlice } from "./appLockSlice";
 import { CACHE_PERSIST_OPTIONS } from "./cachePersistence";
 import { connectionSlice } from "./connectionSlice";
+import { NOTIFICATION_PERSIST_OPTIONS, notificationSlice } from "./notificationSlice";
+import { pendingGiftSlice } from "./pendingGiftSlice";
 import { pendingLinkSlice } from "./pendingLinkSlice";
+import { pushCleanupListener } from "./pushRegistration";
 import { restoreSession, sessionCleanupListener } from "./sessionLifecycle";
 import { sessionSlice } from "./sessionSlice";
+import { tokenRevocationListener } from "./signOut";
 
-const LISTENERS = [sessionCleanupListener];
+const LISTENERS = [sessionCleanupListener, pushCleanupListener, tokenRevocationListener];
 
 const PERSISTED_STATE_VERSION = 1;
 
@@ -20,7 +25,10 @@ function createReducers(storage) {
 
   return {
     api: createPersistedReducer(api.reducer, CACHE_PERSIST_OPTIONS),
+    appLock: appLockSlice.reducer,
     connection: connectionSlice.reducer,
+    notifications: createPersistedReducer(notificationSlice.reducer, NOTIFICATION_PERSIST_OPTIONS),
+    pendingGift: createPersistedReducer(pendingGiftSlice.reducer, { key: "pendingGift" }),
     pendingLink: createPersistedReducer(pendingLinkSlice.reducer, { key: "pendingLink" }),
     session: sessionSlice.reducer,
   };

@@ -1,4 +1,5 @@
 import { api } from "../Services/api";
+import { restoreAppLock } from "./appLockSlice";
 import { sessionEnded, sessionStarted } from "./sessionSlice";
 
 export const SESSION_TOKEN_KEY = "sessionToken";
@@ -7,6 +8,7 @@ export const SESSION_TOKEN_KEY = "sessionToken";
 export function restoreSession() {
   return async (dispatch, getState, { adapters }) => {
     const token = await adapters.secureStorage.getItem(SESSION_TOKEN_KEY);
+    if (token) await dispatch(restoreAppLock());
     dispatch(token ? sessionStarted(token) : sessionEnded({ reason: "absent" }));
   };
 }
