@@ -109,15 +109,6 @@ def upgrade() -> None:
         ["serial_number"],
         unique=False,
     )
-    op.drop_index(
-        op.f("gift_tags_group_id_created_at_idx"),
-        table_name="gift_tags",
-        postgresql_include=["folded_tag", "tag"],
-    )
-    op.drop_table("gift_tags")
-    op.drop_table("idempotency_keys")
-    op.drop_index(op.f("reactions_user_id_idx"), table_name="reactions")
-    op.drop_table("reactions")
 
 
 def downgrade() -> None:
