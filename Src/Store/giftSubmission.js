@@ -18,9 +18,9 @@ function isRejection({ status }) {
   return status >= 400 && status < 500;
 }
 
-function settleSubmission({ groupId, requestId }) {
+function settleSubmission({ idempotencyKey, groupId, requestId }) {
   return (dispatch) => {
-    dispatch(submissionSettled());
+    dispatch(submissionSettled(idempotencyKey));
     const tags = ["Groups", "Me", { type: "Members", id: groupId }];
     dispatch(util.invalidateTags(requestId ? [...tags, "Requests"] : tags));
   };

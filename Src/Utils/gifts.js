@@ -1,7 +1,21 @@
+import { formatAmount } from "./amounts";
+import { isDeletedAccount } from "./names";
+
 export const REACTION_EMOJIS = ["❤️", "👏", "🙌", "🎉", "😂", "💪"];
 
 /** The text that stands in for a collapsed reason, or null when the reason is shown. */
 export function getCollapsedReasonLabel(gift, blockedUserIds = []) {
   if (gift.isHidden) return "Hidden by an admin";
   return blockedUserIds.includes(gift.fromUser.id) ? "From someone you blocked" : null;
+}
+
+export function canAddGift({ toUser }, viewerId) {
+  return toUser.id !== viewerId && !isDeletedAccount(toUser);
+}
+
+/** A collapsed reason is left out. */
+export function formatShareText(gift, blockedUserIds) {
+  const summary = `${gift.fromUser.displayName} gave ${gift.toUser.displayName} ${formatAmount(gift.amount)} on Nods`;
+  const quotation = getCollapsedReasonLabel(gift, blockedUserIds) ? "" : `: “${gift.reason}”`;
+  return `${summary}${quotation} (${gift.ref})`;
 }

@@ -1,7 +1,23 @@
 import { formatNumber } from "./amounts";
 
+// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points.
+const ACCENTS = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u0652]/g;
+const BASE_LETTERS = {
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  ħ: "h",
+  ı: "i",
+  æ: "ae",
+  œ: "oe",
+  ß: "ss",
+  "’": "'",
+};
+const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join("")}]`, "g");
+
 export function normalizeText(text) {
-  return text.normalize("NFC").trim();
+  return text.replace(/\r\n?/g, "\n").normalize("NFC").trim();
 }
 
 export function countCodePoints(text) {
@@ -11,9 +27,10 @@ export function countCodePoints(text) {
 /** Removes case and accents, for comparison only. */
 export function foldText(text) {
   return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(ACCENTS, "")
+    .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter]);
 }
 
 /** True when every word of `searchText` occurs in `text`, ignoring case and accents. */
@@ -26,4 +43,9 @@ export function matchesSearchText(text, searchText) {
 
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "16 / 280", counted as the length limits count. */
+export function formatLengthCounter(text, maxLength) {
+  return `${countCodePoints(normalizeText(text))} / ${maxLength}`;
 }

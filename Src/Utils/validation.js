@@ -1,4 +1,4 @@
-import { number, string } from "yup";
+import { number, string, ValidationError } from "yup";
 
 import { formatAmount } from "./amounts";
 import { countCodePoints, normalizeText } from "./text";
@@ -15,12 +15,12 @@ export const LIMITS = {
   code: { length: 6 },
 };
 
-const VISIBLE_CHARACTER = /(?![\u115f\u1160\u2800\u3164\uffa0])[^\p{Z}\p{Cc}\p{Cf}\p{M}]/u;
+const VISIBLE_CHARACTER = /(?![\u115f\u1160\u2800\u3164\uffa0])[^\p{Z}\p{Cc}\p{Cf}\p{Mn}\p{Me}]/u;
 const CONTROL_CHARACTER = /\p{Cc}/u;
 const EMAIL_MESSAGE = "Enter an email address like name@example.com.";
 
 function createTextSchema({ min = 0, max }, { isMultiline = false } = {}) {
-  const removeLineBreaks = (text) => (isMultiline ? text.replace(/\r?\n/g, "") : text);
+  const removeLineBreaks = (text) => (isMultiline ? text.replaceAll("\n", "") : text);
   return string()
     .transform(normalizeText)
     .test(
@@ -78,3 +78,14 @@ export const amountSchema = number()
   .integer(AMOUNT_MESSAGE)
   .min(LIMITS.amount.min, AMOUNT_MESSAGE)
   .max(LIMITS.amount.max, AMOUNT_MESSAGE);
+
+/** The first error message for `value`, or undefined when it is valid. */
+export function getValidationError(schema, value) {
+  try {
+    schema.validateSync(value);
+    return undefined;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return error.message;
+  }
+}

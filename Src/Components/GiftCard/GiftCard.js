@@ -3,7 +3,8 @@ import { Pressable, View } from "react-native";
 
 import { formatAmount } from "../../Utils/amounts";
 import { formatRelativeTime } from "../../Utils/dates";
-import { getShortName, isDeletedAccount } from "../../Utils/names";
+import { canAddGift } from "../../Utils/gifts";
+import { getShortName } from "../../Utils/names";
 import AmountBadge from "../AmountBadge/AmountBadge";
 import AppText from "../AppText/AppText";
 import AvatarStack from "../AvatarStack/AvatarStack";
@@ -34,7 +35,6 @@ function GiftCard({
     getShortName(person, naming),
   );
   const time = formatRelativeTime(gift.createdAt, now);
-  const canAddGift = gift.toUser.id !== viewerId && !isDeletedAccount(gift.toUser);
 
   return (
     <Card testID="gift-card" style={[styles.card, style]}>
@@ -64,7 +64,7 @@ function GiftCard({
         gift={gift}
         onReact={onReact}
         trailing={
-          canAddGift && (
+          canAddGift(gift, viewerId) && (
             <Button
               variant="text"
               label="Add yours"

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
+import { useContext, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +10,7 @@ import { matchesSearchText } from "../../Utils/text";
 import Divider from "../Divider/Divider";
 import EmptyState from "../EmptyState/EmptyState";
 import SearchField from "../SearchField/SearchField";
+import IsInSheetContext from "../Sheet/IsInSheetContext";
 import useStyles from "./MemberListStyles";
 
 const POSITION_OPTIONS = { disabled: true };
@@ -19,14 +20,7 @@ function SheetFlashList(listProps) {
 }
 
 /** A search field over a virtualized list. It fills its parent, which must have a bounded height. */
-export default function MemberList({
-  members,
-  renderMember,
-  header,
-  inSheet = false,
-  style,
-  ...listProps
-}) {
+export default function MemberList({ members, renderMember, header, style, ...listProps }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,7 +29,8 @@ export default function MemberList({
     () => members.filter((member) => matchesSearchText(member.displayName, searchText)),
     [members, searchText],
   );
-  const List = inSheet ? SheetFlashList : FlashList;
+  const isInSheet = useContext(IsInSheetContext);
+  const List = isInSheet ? SheetFlashList : FlashList;
 
   return (
     <View style={[styles.container, style]}>
@@ -43,7 +38,7 @@ export default function MemberList({
         label="Search members"
         value={searchText}
         onChangeText={setSearchText}
-        style={[styles.search, inSheet && styles.sheetSearch]}
+        style={[styles.search, isInSheet && styles.sheetSearch]}
       />
       <List
         data={matchingMembers}

@@ -6,7 +6,7 @@ import Icon from "../Icon/Icon";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./SettingsRowStyles";
 
-/** `trailing` renders outside the row's pressable area, so it may hold controls of its own. */
+/** `accessory` is part of the pressable area; `trailing` is outside it, so it may hold controls. */
 export default function SettingsRow({
   icon,
   leading,
@@ -16,6 +16,7 @@ export default function SettingsRow({
   onPress,
   switchValue = false,
   onSwitchChange,
+  accessory,
   trailing,
   destructive = false,
   chevron = !destructive,
@@ -46,6 +47,7 @@ export default function SettingsRow({
           {value}
         </AppText>
       ) : null}
+      {accessory}
       {onPress && chevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );

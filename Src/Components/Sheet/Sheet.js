@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  BottomSheetTextInput,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +7,7 @@ import { useTheme } from "../../Theme/theme";
 import { useBackHandler } from "../../Utils/useBackHandler";
 import AppText from "../AppText/AppText";
 import IconButton from "../IconButton/IconButton";
-import InputComponentContext from "../TextField/InputComponentContext";
+import IsInSheetContext from "./IsInSheetContext";
 import useStyles from "./SheetStyles";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -98,7 +93,7 @@ export default function Sheet({ visible, onClose, title, fullHeight = false, chi
           style={styles.closeButton}
         />
       </View>
-      <InputComponentContext value={BottomSheetTextInput}>{children}</InputComponentContext>
+      <IsInSheetContext value>{children}</IsInSheetContext>
     </View>
   );
 

@@ -1,11 +1,12 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useContext, useState } from "react";
-import { View } from "react-native";
+import { TextInput, View } from "react-native";
 
 import { useTheme } from "../../Theme/theme";
 import AppText from "../AppText/AppText";
 import FieldError from "../FieldError/FieldError";
 import Icon from "../Icon/Icon";
-import InputComponentContext from "./InputComponentContext";
+import IsInSheetContext from "../Sheet/IsInSheetContext";
 import useStyles from "./TextFieldStyles";
 
 export default function TextField({
@@ -26,7 +27,8 @@ export default function TextField({
 }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const Input = useContext(InputComponentContext);
+  // BottomSheetTextInput keeps its sheet above the keyboard.
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(event) {

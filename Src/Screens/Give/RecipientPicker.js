@@ -1,0 +1,171 @@
+import { useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import AppText from "../../Components/AppText/AppText";
+import Avatar from "../../Components/Avatar/Avatar";
+import Icon from "../../Components/Icon/Icon";
+import IconButton from "../../Components/IconButton/IconButton";
+import Notice from "../../Components/Notice/Notice";
+import Skeleton from "../../Components/Skeleton/Skeleton";
+import SpringPressable from "../../Components/SpringPressable/SpringPressable";
+import { useInviteSheet } from "../../Hooks/useInviteSheet";
+import { getErrorMessage } from "../../Utils/errors";
+import { getShortName } from "../../Utils/names";
+import useStyles, { AVATAR_SIZE } from "./GiveStyles";
+import RecipientSheet from "./RecipientSheet";
+
+const SKELETON_INDEXES = [0, 1, 2, 3];
+
+function PersonChip({ label, isEmphasized, color, lineCount = 1, children, ...pressableProps }) {
+  const styles = useStyles();
+  return (
+    <SpringPressable style={styles.person} {...pressableProps}>
+      {children}
+      <AppText
+        variant="caption"
+        weight={isEmphasized ? "semibold" : "regular"}
+        color={color}
+        align="center"
+        numberOfLines={lineCount}
+        maxFontSizeMultiplier={1.4}
+      >
+        {label}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+function MemberChip({ member, sharedFirstNames, isSelected, onPress }) {
+  const styles = useStyles();
+  const label = getShortName(member, { sharedFirstNames });
+  return (
+    <PersonChip
+      role="checkbox"
+      aria-label={member.displayName}
+      aria-checked={isSelected}
+      label={label}
+      lineCount={label.includes(" ") ? 2 : 1}
+      isEmphasized={isSelected}
+      onPress={onPress}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+        <Avatar person={member} size={AVATAR_SIZE} />
+        {isSelected && (
+          <View style={styles.check}>
+            <Icon name="check-bold" size={12} color="onPrimary" />
+          </View>
+        )}
+      </View>
+    </PersonChip>
+  );
+}
+
+function PickerNotice({ picker: { query, members, hasSelectionLeft } }) {
+  const styles = useStyles();
+  const style = styles.pickerNotice;
+
+  if (query.data === undefined) {
+    if (query.isOffline)
+      return (
+        <Notice
+          tone="info"
+          icon="cloud-off-outline"
+          message="Members will load when you’re back online."
+          style={style}
+        />
+      );
+    return query.error ? (
+      <Notice
+        message={getErrorMessage(query.error)}
+        actionLabel="Retry"
+        onAction={() => query.retry()}
+        style={style}
+      />
+    ) : null;
+  }
+  if (hasSelectionLeft)
+    return (
+      <Notice
+        tone="info"
+        message="The person you chose is no longer in this group."
+        style={style}
+      />
+    );
+  return members.length === 0 ? (
+    <Notice tone="info" message="It’s just you so far. Invite someone first." style={style} />
+  ) : null;
+}
+
+export default function RecipientPicker({ group, picker, title }) {
+  const styles = useStyles();
+  const { openInviteSheet } = useInviteSheet();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const scrollRef = useRef(null);
+
+  function handleSheetToggle(member) {
+    picker.toggle(member, { shouldPin: true });
+    scrollRef.current.scrollTo({ x: 0, animated: false });
+    if (!picker.allowsSeveral) setIsSheetOpen(false);
+  }
+
+  return (
+    <View>
+      <View style={styles.pickerTitleRow}>
+        <AppText role="heading" variant="subheading" style={styles.flexible}>
+          {title}
+        </AppText>
+        {picker.members.length > 0 && (
+          <IconButton icon="magnify" label="Search members" onPress={() => setIsSheetOpen(true)} />
+        )}
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.edgeToEdge}
+        contentContainerStyle={styles.people}
+      >
+        <PersonChip
+          label="Invite"
+          aria-label="Invite"
+          color="primary"
+          isEmphasized
+          onPress={() => openInviteSheet(group.id)}
+        >
+          <View style={styles.ring}>
+            <View style={styles.inviteDisc}>
+              <Icon name="account-plus-outline" />
+            </View>
+          </View>
+        </PersonChip>
+        {picker.suggestions.map((member) => (
+          <MemberChip
+            key={member.userId}
+            member={member}
+            sharedFirstNames={group.sharedFirstNames}
+            isSelected={picker.selected.includes(member)}
+            onPress={() => picker.toggle(member)}
+          />
+        ))}
+        {picker.query.isLoading &&
+          SKELETON_INDEXES.map((index) => (
+            <View key={index} style={styles.person}>
+              <View style={styles.ring}>
+                <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} color="neutralTint" />
+              </View>
+              <Skeleton width={36} height={10} color="neutralTint" />
+            </View>
+          ))}
+      </ScrollView>
+      <PickerNotice picker={picker} />
+      <RecipientSheet
+        visible={isSheetOpen}
+        title={title}
+        picker={picker}
+        onToggle={handleSheetToggle}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import EmptyState from "../../Components/EmptyState/EmptyState";
+import { useInviteSheet } from "../../Hooks/useInviteSheet";
+
+const CONTENT_BY_DIRECTION = {
+  received: {
+    icon: "inbox-arrow-down-outline",
+    title: "Nothing for you yet",
+    message: "When someone thanks you, it shows up here.",
+  },
+  given: {
+    icon: "gift-outline",
+    title: "You haven’t thanked anyone yet",
+    message: "Thanks you give in this group show up here.",
+  },
+};
+
+export default function FeedEmptyState({ group, filters, onGive }) {
+  const { openInviteSheet } = useInviteSheet();
+  const clearAction = { actionLabel: "Show all thanks", onAction: filters.clear };
+
+  if (filters.searchText) {
+    return (
+      <EmptyState
+        compact
+        icon="text-search"
+        title="No thanks found"
+        message="Try other words, a name, a #tag or a reference."
+        {...clearAction}
+      />
+    );
+  }
+  if (filters.direction) {
+    return <EmptyState compact {...CONTENT_BY_DIRECTION[filters.direction]} {...clearAction} />;
+  }
+  if (group.memberCount === 1) {
+    return (
+      <EmptyState
+        coins
+        icon="account-multiple-plus"
+        title="It’s just you so far"
+        message="Invite the people you work, live or play with, then thank one of them."
+        actionLabel="Invite someone"
+        onAction={() => openInviteSheet(group.id)}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      coins
+      icon="gift"
+      title="No thanks yet"
+      message="Who made your day a little easier? Be the first to say so."
+      actionLabel="Thank someone"
+      onAction={onGive}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+
+import Button from "../../Components/Button/Button";
+import Coin from "../../Components/Coin/Coin";
+import EmptyState from "../../Components/EmptyState/EmptyState";
+import GroupCard from "../../Components/GroupCard/GroupCard";
+import Header from "../../Components/Header/Header";
+import IconButton from "../../Components/IconButton/IconButton";
+import Notice from "../../Components/Notice/Notice";
+import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
+import QueryContent from "../../Components/QueryContent/QueryContent";
+import Screen from "../../Components/Screen/Screen";
+import SkeletonList from "../../Components/SkeletonList/SkeletonList";
+import { usePendingSubmission } from "../../Hooks/useGiftSubmission";
+import { useGroups } from "../../Hooks/useGroups";
+import { useInviteSheet } from "../../Hooks/useInviteSheet";
+import { useMe } from "../../Hooks/useMe";
+import { getFirstName } from "../../Utils/names";
+import useStyles from "./GroupsStyles";
+
+const POSITION_OPTIONS = { disabled: true };
+
+export default function Groups({ navigation }) {
+  const styles = useStyles();
+  const me = useMe();
+  const query = useGroups();
+  const pendingSubmission = usePendingSubmission();
+  const { openInviteSheet } = useInviteSheet();
+  if (!me) return null;
+
+  const groups = query.data?.items ?? [];
+  const handleCreate = () => navigation.navigate("CreateGroup");
+  const handlePasteInvite = () => navigation.navigate("PasteInvite");
+
+  const header = (
+    <Header
+      leading={<Coin />}
+      title={`Hello, ${getFirstName(me.displayName)}`}
+      subtitle={groups.length > 0 ? "Who helped you today?" : "Welcome to Nods"}
+      actions={
+        <>
+          <IconButton
+            icon="qrcode-scan"
+            label="Scan a code"
+            variant="onNavy"
+            onPress={() => navigation.navigate("Scan")}
+          />
+          <IconButton icon="plus" label="New group" variant="onNavy" onPress={handleCreate} />
+        </>
+      }
+    />
+  );
+
+  if (groups.length === 0) {
+    return (
+      <Screen header={header} onRefresh={query.refresh} refreshing={query.isRefreshing}>
+        <QueryContent query={query} skeleton={<SkeletonList />}>
+          {() => (
+            <EmptyState
+              icon="account-group"
+              coins
+              title="Thanks start with a group"
+              message="Your team, your flat, your friends. Everyone gets 20N to give away each weekday."
+              actionLabel="Create group"
+              onAction={handleCreate}
+              secondaryLabel="I have an invite link"
+              onSecondary={handlePasteInvite}
+            />
+          )}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const renderGroup = ({ item: group }) => (
+    <GroupCard
+      group={group}
+      viewer={me}
+      isOffline={query.isOffline}
+      onOpen={() => navigation.navigate("GroupFeed", { groupId: group.id })}
+      onGive={() => navigation.navigate("Give", { groupId: group.id })}
+      onInvite={() => openInviteSheet(group.id)}
+      style={styles.card}
+    />
+  );
+
+  return (
+    <Screen header={header} scroll={false}>
+      <FlashList
+        data={groups}
+        keyExtractor={(group) => group.id}
+        renderItem={renderGroup}
+        ListHeaderComponent={
+          <View style={styles.notices}>
+            <View />
+            <QueryContent query={query} />
+            {groups.some(({ id }) => id === pendingSubmission?.groupId) && (
+              <Notice
+                tone="gold"
+                message="Your last gift isn’t confirmed yet."
+                actionLabel="Check"
+                onAction={() => navigation.navigate("Give", { groupId: pendingSubmission.groupId })}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          <Button
+            variant="text"
+            icon="link-variant"
+            label="I have an invite link"
+            onPress={handlePasteInvite}
+            style={styles.footer}
+          />
+        }
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        refreshControl={<PullToRefresh refreshing={query.isRefreshing} onRefresh={query.refresh} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
