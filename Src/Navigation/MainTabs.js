@@ -47,7 +47,7 @@ export default function MainTabs() {
         name="Requests"
         component={Requests}
         options={{
-          tabBarBadge: openRequestCount,
+          tabBarBadge: openRequestCount || undefined,
           tabBarAccessibilityLabel: openRequestCount
             ? `Requests, ${openRequestCount} waiting`
             : "Requests",
