@@ -1,0 +1,12 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ colors, radii, spacing }) => ({
+  tile: {
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  goldTile: { backgroundColor: colors.goldTint },
+}));

@@ -1,0 +1,56 @@
+import { View } from "react-native";
+
+import AppText from "../../Components/AppText/AppText";
+import Button from "../../Components/Button/Button";
+import Dialog from "../../Components/Dialog/Dialog";
+import { useInviteActions } from "../../Hooks/useInviteActions";
+import { useMe } from "../../Hooks/useMe";
+import { formatInviteName, formatInviteStatus } from "../../Utils/invites";
+import { canInvite } from "../../Utils/permissions";
+import useStyles from "./GroupSettingsStyles";
+
+export default function InviteRow({ group, invite }) {
+  const styles = useStyles();
+  const name = formatInviteName(invite, useMe().id);
+  const { resend, isResending, resendTime, confirmCancel, dialogProps } = useInviteActions(
+    group,
+    invite,
+  );
+  const canResend = canInvite(group);
+
+  return (
+    <View style={styles.inviteRow}>
+      <View accessible style={styles.inviteTexts}>
+        <AppText weight="medium" align="left" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatInviteStatus(invite)}
+        </AppText>
+        {canResend && resendTime && (
+          <AppText variant="caption" color="textSecondary">
+            You can resend at {resendTime}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.inviteActions}>
+        {canResend && (
+          <Button
+            label="Resend"
+            aria-label={`Resend invite: ${name}`}
+            variant="text"
+            disabled={resendTime !== null || isResending}
+            onPress={resend}
+          />
+        )}
+        <Button
+          label="Cancel"
+          aria-label={`Cancel invite: ${name}`}
+          variant="destructiveText"
+          onPress={confirmCancel}
+        />
+      </View>
+      <Dialog {...dialogProps} />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import Button from "../../Components/Button/Button";
+import Notice from "../../Components/Notice/Notice";
+import TextField from "../../Components/TextField/TextField";
+import { useGroupNameForm } from "../../Hooks/useGroupNameForm";
+import { useIsOnline } from "../../Hooks/useIsOnline";
+
+export default function RenameForm({ group, onSaved }) {
+  const form = useGroupNameForm(group, onSaved);
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <TextField
+        label="Group name"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        value={form.values.name}
+        onChangeText={form.handleChange("name")}
+        onSubmitEditing={form.submitForm}
+        error={form.touched.name && form.errors.name}
+      />
+      {form.status && <Notice message={form.status} />}
+      <Button
+        label={isOnline ? "Save name" : "Needs a connection"}
+        disabled={!isOnline}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}

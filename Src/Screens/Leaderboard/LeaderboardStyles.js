@@ -1,0 +1,77 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  podium: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: spacing.sm,
+    minHeight: 212,
+    paddingHorizontal: spacing.md,
+  },
+  column: { flex: 1, minWidth: 0, alignItems: "center" },
+  podiumName: { maxWidth: "100%", marginTop: spacing.xs },
+  emptyAvatar: {
+    width: 52,
+    height: 52,
+    marginBottom: spacing.sm,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: colors.navyBorder,
+    borderRadius: 26,
+  },
+  step: {
+    alignSelf: "stretch",
+    alignItems: "center",
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radii.control,
+    borderTopRightRadius: radii.control,
+    backgroundColor: colors.navyOverlay,
+  },
+  topStep: { backgroundColor: colors.navyBorder },
+
+  // A virtualized list has no container around its rows, so each cell draws its part of the card.
+  cell: {
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  pinnedRow: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.gold,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+    paddingEnd: spacing.xs,
+  },
+  rank: { minWidth: 22 },
+  rowBody: { flex: 1, gap: spacing.xs },
+  rowTexts: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  rowName: { flexShrink: 1 },
+  rowAmount: { marginStart: "auto" },
+  status: { marginBottom: spacing.md },
+  note: { marginTop: spacing.lg },
+}));

@@ -1,0 +1,127 @@
+import { View } from "react-native";
+
+import AppText from "../../Components/AppText/AppText";
+import Button from "../../Components/Button/Button";
+import Card from "../../Components/Card/Card";
+import Chip from "../../Components/Chip/Chip";
+import EmptyState from "../../Components/EmptyState/EmptyState";
+import Header from "../../Components/Header/Header";
+import MemberRow from "../../Components/MemberRow/MemberRow";
+import QueryContent from "../../Components/QueryContent/QueryContent";
+import RowGroup from "../../Components/RowGroup/RowGroup";
+import Screen from "../../Components/Screen/Screen";
+import SectionTitle from "../../Components/SectionTitle/SectionTitle";
+import SettingsRow from "../../Components/SettingsRow/SettingsRow";
+import SkeletonList from "../../Components/SkeletonList/SkeletonList";
+import { useRecap } from "../../Hooks/useGroupQueries";
+import { formatNumber } from "../../Utils/amounts";
+import { formatCount } from "../../Utils/text";
+import { withGroup } from "../GroupScope/withGroup";
+import Participation from "./Participation";
+import useStyles from "./RecapStyles";
+import WeeklyChart from "./WeeklyChart";
+
+function TopTags({ tags, onPressTag }) {
+  const styles = useStyles();
+
+  if (tags.length === 0) {
+    return (
+      <Card>
+        <AppText color="textSecondary">
+          Put a tag like #teamwork in a reason, and the most used ones will show here.
+        </AppText>
+      </Card>
+    );
+  }
+  return (
+    <View style={styles.tags}>
+      {tags.map(({ tag, giftCount }) => (
+        <Chip
+          key={tag}
+          accent
+          label={`#${tag} · ${formatNumber(giftCount)}`}
+          aria-label={`#${tag}, ${formatCount(giftCount, "gift")}`}
+          onPress={() => onPressTag(`#${tag}`)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function NotThankedLately({ people, onGive }) {
+  return (
+    <RowGroup>
+      {people.map((person) => (
+        <MemberRow
+          key={person.id}
+          member={person}
+          trailing={
+            <Button
+              label="Give"
+              aria-label={`Give to ${person.displayName}`}
+              icon="gift-outline"
+              variant="outline"
+              size="medium"
+              onPress={() => onGive(person.id)}
+            />
+          }
+        />
+      ))}
+      {people.length === 0 && (
+        <SettingsRow icon="party-popper" label="You’ve thanked everyone lately" />
+      )}
+    </RowGroup>
+  );
+}
+
+function Recap({ navigation, group }) {
+  const styles = useStyles();
+  const query = useRecap(group.id);
+  const groupId = group.id;
+  const handleGive = (toUserId) => navigation.push("Give", { groupId, toUserId });
+
+  function renderRecap(recap) {
+    if (recap.weeks.every(({ giftCount }) => giftCount === 0)) {
+      return (
+        <EmptyState
+          coins
+          icon="chart-bar"
+          title="Nothing to recap yet"
+          message={`No one has been thanked in the last ${recap.weeks.length} weeks. You could be the first.`}
+          actionLabel="Thank someone"
+          onAction={() => handleGive()}
+        />
+      );
+    }
+    return (
+      <>
+        <WeeklyChart weeks={recap.weeks} />
+        <Participation recap={recap} />
+        <SectionTitle title="Top tags" />
+        <TopTags
+          tags={recap.topTags}
+          onPressTag={(searchText) => navigation.push("GroupFeed", { groupId, searchText })}
+        />
+        <SectionTitle title="People you haven’t thanked lately" />
+        <AppText variant="caption" color="textSecondary" style={styles.sectionNote}>
+          Only you can see this list.
+        </AppText>
+        <NotThankedLately people={recap.notThankedLately} onGive={handleGive} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title="Recap" subtitle={group.name} onBack={navigation.goBack} />}
+      onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
+    >
+      <QueryContent query={query} skeleton={<SkeletonList />}>
+        {renderRecap}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export default withGroup(Recap);

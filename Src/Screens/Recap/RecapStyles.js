@@ -1,0 +1,25 @@
+import { createThemedStyles } from "../../Theme/theme";
+
+export default createThemedStyles(({ colors, radii, spacing }) => ({
+  strip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopLeftRadius: radii.card - 1,
+    borderTopRightRadius: radii.card - 1,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.goldBorder,
+    backgroundColor: colors.primaryTint,
+  },
+  texts: { flex: 1 },
+  chart: { flexDirection: "row", alignItems: "flex-end", padding: spacing.md },
+  column: { flex: 1, alignItems: "center", gap: spacing.xs },
+  bar: { width: "66%", maxWidth: 28, borderRadius: 6 },
+  barLabel: { lineHeight: 15 },
+  participation: { gap: spacing.sm },
+  participationRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  tags: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, marginTop: -spacing.sm },
+  sectionNote: { marginTop: -spacing.md },
+}));

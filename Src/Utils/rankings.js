@@ -1,0 +1,7 @@
+import { formatAmount } from "./amounts";
+
+/** The accessible name of a leaderboard entry. */
+export function formatRankLabel({ rank, displayName, amount, isViewer }) {
+  const name = isViewer ? `${displayName} (you)` : displayName;
+  return `Rank ${rank}, ${name}, ${formatAmount(amount)} given`;
+}
