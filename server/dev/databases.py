@@ -25,10 +25,21 @@ def replace_database_name(database_url: str, name: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
+def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
+    maintenance_url = replace_database_name(database_url, "postgres")
+    return psycopg.connect(maintenance_url, autocommit=True, connect_timeout=5)
+
+
+def has_database(database_url: str) -> bool:
+    name = make_url(database_url).database
+    with connect_to_maintenance_database(database_url) as admin:
+        return admin.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount > 0
+
+
 def run_database_command(database_url: str, template: str) -> None:
     """Run `template` from the maintenance database, with `{}` as the database's name."""
     name = sql.Identifier(str(make_url(database_url).database))
-    with psycopg.connect(replace_database_name(database_url, "postgres"), autocommit=True) as admin:
+    with connect_to_maintenance_database(database_url) as admin:
         admin.execute(sql.SQL(template).format(name))
 
 

@@ -35,6 +35,14 @@ class FakeMailer:
         self.sent.append(mail)
 
 
+class PrintingMailer(FakeMailer):
+    async def send(self, mail: Mail) -> None:
+        await super().send(mail)
+        code = extract_code(mail)
+        summary = f"Code for {mail.to}: {code}" if code else f"Mail to {mail.to}: {mail.subject}"
+        print(summary, flush=True)
+
+
 class FakePushGateway:
     def __init__(self) -> None:
         self.sent: list[PushMessage] = []
