@@ -13,8 +13,10 @@ import useStyles from "./GiveStyles";
 
 const PRESET_AMOUNTS = [5, 10, 25, 50];
 const MAX_DIGIT_COUNT = 3;
+const MAX_DIGIT_WIDTH = 34;
+const INPUT_MARGIN = 28;
 
-/** The input lies over an invisible copy of its text, which gives it that text's width. */
+/** An invisible copy of the text centres the amount; the input lies over it, right-aligned. */
 function AmountInput({ amount, onChange, color }) {
   const styles = useStyles();
   const text = amount === null ? "" : String(amount);
@@ -37,7 +39,10 @@ function AmountInput({ amount, onChange, color }) {
           maxLength={MAX_DIGIT_COUNT}
           selectTextOnFocus
           allowFontScaling={false}
-          style={[styles.amountInput, { color: useColor(color) }]}
+          style={[
+            styles.amountInput,
+            { color: useColor(color), width: text.length * MAX_DIGIT_WIDTH + INPUT_MARGIN },
+          ]}
         />
       </View>
       <AppText

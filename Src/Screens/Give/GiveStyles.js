@@ -69,7 +69,6 @@ export default createThemedStyles(({ colors, fonts, radii, spacing }) => ({
     position: "absolute",
     top: 0,
     right: 0,
-    width: 112,
     height: AMOUNT_HEIGHT,
     padding: 0,
     paddingRight: 2,
