@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useState } from "react";
 
 import { DialogProvider } from "../Components/Dialog/Dialog";
 import { useAuthStatus } from "../Hooks/useAuthStatus";
@@ -20,16 +21,21 @@ export default function AppNavigation() {
   const theme = useTheme();
   const authStatus = useAuthStatus();
   const isSignedIn = authStatus === "signedIn";
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
   useIncomingLinks();
 
   return (
-    <NavigationContainer ref={navigationRef} theme={createNavigationTheme(theme)}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsNavigatorReady(true)}
+      theme={createNavigationTheme(theme)}
+    >
       <DialogProvider>
         <BottomSheetModalProvider>
           <InviteSheetProvider isSignedIn={isSignedIn}>
             <RootStack authStatus={authStatus} />
           </InviteSheetProvider>
-          {isSignedIn && <SignedInEffects />}
+          {isSignedIn && isNavigatorReady && <SignedInEffects />}
         </BottomSheetModalProvider>
       </DialogProvider>
     </NavigationContainer>
