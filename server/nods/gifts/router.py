@@ -1,3 +1,127 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from nods.auth.dependencies import CurrentCaller
+from nods.context import Context, DbSession, Now
+from nods.gifts import feed, reactions, service, tags, views
+from nods.gifts.schemas import (
+    BatchCreateRequest,
+    BatchReceipt,
+    FeedPage,
+    GiftCreateRequest,
+    GiftDetailsResponse,
+    GiftReceipt,
+    GiftResponse,
+    IdempotencyKeyHeader,
+    IdempotencyKeyText,
+    ReactionRequest,
+    ReactionsResponse,
+    TagCount,
+)
+from nods.groups.dependencies import CurrentMember
+from nods.schemas import Page
+
+MAX_SUGGESTED_TAGS = 20
 
 router = APIRouter(tags=["gifts"])
+
+
+@router.get("/groups/{group_id}/feed")
+async def get_feed(
+    member: CurrentMember,
+    session: DbSession,
+    context: Context,
+    cursor: Annotated[str | None, Query(max_length=64)] = None,
+    search_text: Annotated[str, Query(alias="searchText", max_length=280)] = "",
+    direction: feed.Direction | None = None,
+    user_id: Annotated[UUID | None, Query(alias="userId")] = None,
+) -> FeedPage:
+    return await feed.get_feed_page(
+        session,
+        group_id=member.group_id,
+        viewer_id=member.user_id,
+        public_url=context.settings.public_url,
+        cursor=cursor,
+        search_text=search_text,
+        direction=direction,
+        user_id=user_id,
+    )
+
+
+@router.post("/gifts")
+async def create_gift(
+    body: GiftCreateRequest,
+    idempotency_key: IdempotencyKeyHeader,
+    caller: CurrentCaller,
+    session: DbSession,
+    context: Context,
+) -> GiftReceipt:
+    order = service.GiftOrder(
+        caller.user_id, body.group_id, [body.to_user_id], body.amount, body.reason, idempotency_key
+    )
+    result = await service.create_gifts(
+        session, order, now=context.clock.now(), public_url=context.settings.public_url
+    )
+    return result.to_receipt()
+
+
+@router.post("/gifts/batch")
+async def create_gift_batch(
+    body: BatchCreateRequest,
+    idempotency_key: IdempotencyKeyHeader,
+    caller: CurrentCaller,
+    session: DbSession,
+    context: Context,
+) -> BatchReceipt:
+    order = service.GiftOrder(
+        caller.user_id, body.group_id, body.to_user_ids, body.amount, body.reason, idempotency_key
+    )
+    result = await service.create_gifts(
+        session, order, now=context.clock.now(), public_url=context.settings.public_url
+    )
+    return result.to_batch_receipt()
+
+
+@router.get("/gifts")
+async def list_gifts_by_idempotency_key(
+    key: Annotated[IdempotencyKeyText, Query(alias="idempotencyKey")],
+    caller: CurrentCaller,
+    session: DbSession,
+    context: Context,
+) -> Page[GiftResponse]:
+    gifts = await views.list_gifts_by_idempotency_key(
+        session, user_id=caller.user_id, key=key, public_url=context.settings.public_url
+    )
+    return Page[GiftResponse](items=gifts)
+
+
+@router.get("/gifts/{gift_id}")
+async def get_gift(
+    gift_id: UUID, caller: CurrentCaller, session: DbSession, context: Context
+) -> GiftDetailsResponse:
+    return await views.get_gift_details(
+        session, gift_id=gift_id, viewer_id=caller.user_id, public_url=context.settings.public_url
+    )
+
+
+@router.post("/gifts/{gift_id}/reactions")
+async def set_reaction(
+    gift_id: UUID, body: ReactionRequest, caller: CurrentCaller, session: DbSession, now: Now
+) -> ReactionsResponse:
+    reaction_counts = await reactions.set_reaction(
+        session,
+        gift_id=gift_id,
+        user_id=caller.user_id,
+        emoji=body.emoji,
+        has_reacted=body.has_reacted,
+        now=now,
+    )
+    return ReactionsResponse(reactions=reaction_counts)
+
+
+@router.get("/groups/{group_id}/tags")
+async def list_tags(member: CurrentMember, session: DbSession) -> Page[TagCount]:
+    top_tags = await tags.list_top_tags(session, group_id=member.group_id, limit=MAX_SUGGESTED_TAGS)
+    return Page[TagCount](items=top_tags)

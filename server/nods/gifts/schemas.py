@@ -8,7 +8,7 @@ from pydantic import BeforeValidator, Field, StrictBool, StringConstraints, fiel
 from nods.errors import InvalidInputError
 from nods.gifts.models import Emoji
 from nods.ledger.models import MAX_GIFT_AMOUNT, MIN_GIFT_AMOUNT
-from nods.schemas import Schema, constrain_text
+from nods.schemas import Page, Schema, constrain_text
 from nods.users.schemas import Person
 from nods.users.tiers import Tier
 
@@ -77,6 +77,9 @@ class GiftResponse(Schema):
     is_hidden: bool
     created_at: datetime
     reactions: list[ReactionCount]
+
+
+FeedPage = Page[GiftResponse]
 
 
 class Reactor(Schema):

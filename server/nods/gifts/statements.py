@@ -1,0 +1,81 @@
+"""The two statements of a gift's transaction, built once because they are the hottest writes."""
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, column, exists, select, text
+from sqlmodel import col
+
+from nods.events.service import EVENT_CHANNEL
+from nods.groups.access import IS_ACTIVE_MEMBERSHIP
+from nods.groups.models import Group, Membership
+from nods.notifications.delivery import build_delivery_columns
+from nods.users.models import User
+
+# A concurrent request with the same key waits here for the first one's commit or rollback.
+CLAIMED_KEY = (
+    text("""
+        INSERT INTO idempotency_keys (user_id, key, request_hash, gift_ids)
+        VALUES (:sender_id, :idempotency_key, :request_hash, :gift_ids)
+        ON CONFLICT DO NOTHING
+        RETURNING key
+    """)
+    .columns(column("key"))
+    .cte("claimed_key")
+)
+
+# Claims the key, then locks the active members among `user_ids` in id order. Locking the
+# memberships too makes PostgreSQL return their values as of the lock, not of the statement's start.
+LOCK_PARTICIPANTS = (
+    select(
+        exists(CLAIMED_KEY.select()).label("is_new_key"),
+        col(User.id),
+        col(User.display_name),
+        col(User.photo_id),
+        col(User.status_points),
+        col(Membership.giving_balance),
+        col(Membership.last_allowance_date),
+        col(Group.time_zone),
+        *build_delivery_columns("gift_received"),
+    )
+    .where(
+        col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+        col(Membership.user_id) == User.id,
+        col(Membership.group_id) == bindparam("group_id"),
+        IS_ACTIVE_MEMBERSHIP,
+    )
+    .order_by(col(User.id))
+    .with_for_update(key_share=True, of=[User, Membership])
+)
+
+# Returns no row, and changes nothing, if `ref` is taken.
+RECORD_GIFT = text(f"""
+    WITH gift AS (
+        INSERT INTO gifts (
+            id, ref, group_id, from_user_id, to_user_id, amount, reason, search_text, request_id,
+            created_at
+        )
+        VALUES (
+            :id, :ref, :group_id, :from_user_id, :to_user_id, :amount, :reason, :search_text,
+            :request_id, :created_at
+        )
+        ON CONFLICT (ref) DO NOTHING
+        RETURNING group_id, from_user_id, to_user_id, amount
+    ), debit AS (
+        UPDATE memberships
+        SET giving_balance = giving_balance - gift.amount,
+            given_amount = given_amount + gift.amount,
+            given_count = given_count + 1
+        FROM gift WHERE memberships.group_id = gift.group_id AND user_id = gift.from_user_id
+    ), credit AS (
+        UPDATE memberships
+        SET received_balance = received_balance + gift.amount,
+            received_count = received_count + 1
+        FROM gift WHERE memberships.group_id = gift.group_id AND user_id = gift.to_user_id
+    ), giver_points AS (
+        UPDATE users SET status_points = status_points + :giver_points
+        FROM gift WHERE users.id = gift.from_user_id
+    ), recipient_points AS (
+        UPDATE users SET status_points = status_points + :recipient_points
+        FROM gift WHERE users.id = gift.to_user_id
+    )
+    SELECT pg_notify('{EVENT_CHANNEL}', payload)
+    FROM gift, unnest(CAST(:event_payloads AS text[])) AS payload
+""")

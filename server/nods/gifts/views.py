@@ -1,0 +1,162 @@
+"""Gifts as one viewer sees them, with current names and the viewer's own reactions."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    FromClause,
+    Row,
+    ScalarSelect,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from nods.database import execute
+from nods.errors import NotFoundError
+from nods.gifts.models import EMOJIS, IdempotencyKey, Reaction
+from nods.gifts.schemas import GiftDetailsResponse, GiftResponse, ReactionCount, Reactor
+from nods.groups.access import IS_ACTIVE_MEMBERSHIP
+from nods.groups.models import Membership
+from nods.ledger.models import Gift, HiddenGift
+from nods.users.models import User
+from nods.users.schemas import build_person
+
+
+class GiftNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("This gift isn’t available to you.", code="gift_not_found")
+
+
+def select_reaction_counts(gift_id: Any) -> ScalarSelect[Any]:
+    """Select a JSON array of [emoji, count, has_reacted], or NULL. Takes `viewer_id`."""
+    counts = (
+        select(
+            col(Reaction.emoji),
+            func.count().label("count"),
+            func.bool_or(col(Reaction.user_id) == bindparam("viewer_id")).label("has_reacted"),
+        )
+        .where(col(Reaction.gift_id) == gift_id)
+        .group_by(col(Reaction.emoji))
+        .correlate_except(Reaction)
+        .subquery()
+    )
+    return select(func.json_agg(func.json_build_array(*counts.c), type_=JSON)).scalar_subquery()
+
+
+def select_gift_rows(gifts: FromClause) -> Select[Any]:
+    """Select build_gift's columns, in feed order, for `gifts`, a subquery of whole gift rows."""
+    giver, recipient = aliased(User, name="giver"), aliased(User, name="recipient")
+    return (
+        select(
+            gifts.c.id,
+            gifts.c.ref,
+            gifts.c.group_id,
+            gifts.c.amount,
+            gifts.c.reason,
+            gifts.c.request_id,
+            gifts.c.created_at,
+            gifts.c.sequence_number,
+            gifts.c.from_user_id,
+            col(giver.display_name).label("giver_name"),
+            col(giver.photo_id).label("giver_photo_id"),
+            gifts.c.to_user_id,
+            col(recipient.display_name).label("recipient_name"),
+            col(recipient.photo_id).label("recipient_photo_id"),
+            exists().where(col(HiddenGift.gift_id) == gifts.c.id).label("is_hidden"),
+            select_reaction_counts(gifts.c.id).label("reaction_counts"),
+        )
+        .join_from(gifts, giver, col(giver.id) == gifts.c.from_user_id)
+        .join(recipient, col(recipient.id) == gifts.c.to_user_id)
+        .order_by(gifts.c.created_at.desc(), gifts.c.sequence_number.desc())
+    )
+
+
+IS_VISIBLE_GIFT = exists().where(
+    IS_ACTIVE_MEMBERSHIP,
+    col(Membership.group_id) == Gift.group_id,
+    col(Membership.user_id) == bindparam("viewer_id"),
+)
+SELECT_VISIBLE_GIFTS = select_gift_rows(
+    select(Gift)
+    .where(col(Gift.id) == any_(bindparam("gift_ids", type_=ARRAY(Uuid))), IS_VISIBLE_GIFT)
+    .subquery()
+)
+
+
+def build_reaction_counts(counts: Iterable[list[Any]] | None) -> list[ReactionCount]:
+    return [
+        ReactionCount(emoji=emoji, count=count, has_reacted=has_reacted)
+        for emoji, count, has_reacted in sorted(counts or (), key=lambda row: EMOJIS.index(row[0]))
+    ]
+
+
+def build_gift(row: Row[Any], public_url: str) -> GiftResponse:
+    return GiftResponse(
+        id=row.id,
+        ref=row.ref,
+        group_id=row.group_id,
+        from_user=build_person(row.from_user_id, row.giver_name, row.giver_photo_id, public_url),
+        to_user=build_person(
+            row.to_user_id, row.recipient_name, row.recipient_photo_id, public_url
+        ),
+        amount=row.amount,
+        reason=row.reason,
+        request_id=row.request_id,
+        is_hidden=row.is_hidden,
+        created_at=row.created_at,
+        reactions=build_reaction_counts(row.reaction_counts),
+    )
+
+
+async def list_gifts(
+    session: AsyncSession, *, gift_ids: list[UUID], viewer_id: UUID, public_url: str
+) -> list[GiftResponse]:
+    """Return those of `gift_ids` that are in the viewer's groups, in the order given."""
+    parameters = {"gift_ids": gift_ids, "viewer_id": viewer_id}
+    rows = await execute(session, SELECT_VISIBLE_GIFTS, parameters)
+    gifts = {row.id: build_gift(row, public_url) for row in rows}
+    return [gifts[gift_id] for gift_id in gift_ids if gift_id in gifts]
+
+
+async def list_gifts_by_idempotency_key(
+    session: AsyncSession, *, user_id: UUID, key: str, public_url: str
+) -> list[GiftResponse]:
+    stored_key = await session.get(IdempotencyKey, (user_id, key))
+    if stored_key is None:
+        return []
+    return await list_gifts(
+        session, gift_ids=stored_key.gift_ids, viewer_id=user_id, public_url=public_url
+    )
+
+
+async def get_gift_details(
+    session: AsyncSession, *, gift_id: UUID, viewer_id: UUID, public_url: str
+) -> GiftDetailsResponse:
+    gifts = await list_gifts(
+        session, gift_ids=[gift_id], viewer_id=viewer_id, public_url=public_url
+    )
+    if not gifts:
+        raise GiftNotFoundError
+    rows = await execute(
+        session,
+        select(col(Reaction.emoji), col(User.id), col(User.display_name), col(User.photo_id))
+        .join_from(Reaction, User)
+        .where(col(Reaction.gift_id) == gift_id)
+        .order_by(col(Reaction.created_at), col(User.display_name), col(Reaction.emoji)),
+    )
+    reactors = [
+        Reactor(emoji=emoji, user=build_person(user_id, display_name, photo_id, public_url))
+        for emoji, user_id, display_name, photo_id in rows
+    ]
+    return GiftDetailsResponse(**dict(gifts[0]), reactors=reactors)
