@@ -1,9 +1,10 @@
 """Who may see a group. To anyone but an active member, a group does not exist."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import Select, and_, bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,7 +18,7 @@ IS_ACTIVE_MEMBERSHIP = and_(
     col(Membership.state) == "active",
     col(Group.deleted_at).is_(None),
 )
-SELECT_MEMBER = select(
+SELECT_MEMBER: Select[Any] = select(
     col(Membership.user_id),
     col(Membership.group_id),
     col(Membership.role),

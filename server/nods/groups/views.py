@@ -13,9 +13,9 @@ from nods.groups.access import GroupNotFoundError
 from nods.groups.schemas import GroupResponse, LatestGift, MemberResponse
 from nods.ledger.allowance import compute_allowance, compute_next_allowance
 from nods.text import fold_text
-from nods.users.schemas import build_person, build_photo_url
+from nods.users.schemas import Person, build_person, build_photo_url
 
-# A person is a JSON array of build_person's arguments.
+# Each person is a JSON array for parse_person.
 GROUPS_QUERY = """
     SELECT
         groups.id, groups.name, groups.time_zone, groups.leaderboard_on,
@@ -81,12 +81,17 @@ SELECT_MEMBERS = text("""
 """)
 
 
+def parse_person(values: list[Any], public_url: str) -> Person:
+    user_id, display_name, photo_id = values
+    return build_person(user_id, display_name, photo_id, public_url)
+
+
 def build_latest_gift(row: Row[Any], public_url: str) -> LatestGift | None:
     if row.gift_created_at is None:
         return None
     return LatestGift(
-        from_user=build_person(*row.giver, public_url=public_url),
-        to_user=build_person(*row.recipient, public_url=public_url),
+        from_user=parse_person(row.giver, public_url),
+        to_user=parse_person(row.recipient, public_url),
         reason=row.reason,
         is_hidden=row.is_hidden,
         created_at=row.gift_created_at,
@@ -111,9 +116,7 @@ def build_group(row: Row[Any], now: datetime, public_url: str) -> GroupResponse:
         received_balance=row.received_balance,
         next_allowance_date=next_allowance_date,
         next_allowance_amount=next_allowance_amount,
-        member_previews=[
-            build_person(*person, public_url=public_url) for person in row.member_previews
-        ],
+        member_previews=[parse_person(person, public_url) for person in row.member_previews],
         latest_gift=build_latest_gift(row, public_url),
         shared_first_names=row.shared_first_names,
     )

@@ -1,0 +1,92 @@
+from functools import partial
+from uuid import UUID
+
+from nods.errors import ConflictError
+from nods.groups.service import end_membership, find_membership, lock_group
+from nods.users.service import lock_users
+from tests.helpers import get_json, run_concurrently
+
+
+def list_members(user, group_id):
+    return get_json(user.get(f"/groups/{group_id}/members"))["items"]
+
+
+def leave_group(api, group_id, user):
+    async def end_user_membership(session):
+        group = await lock_group(session, group_id=UUID(group_id))
+        await lock_users(session, user_ids=[UUID(user.id)])
+        membership = await find_membership(session, group_id=group.id, user_id=UUID(user.id))
+        end_membership(
+            session, group=group, membership=membership, state="left", now=api.clock.now()
+        )
+
+    api.run_service(end_user_membership)
+
+
+def test_members_are_sorted_without_case_or_accents(api, ann, group_id):
+    api.add_member(group_id, api.create_user("álvaro Ruiz"))
+
+    names = [member["displayName"] for member in list_members(ann, group_id)]
+
+    assert names == ["álvaro Ruiz", "Ann Lee", "Bo Chen", "Cy Okafor"]
+
+
+def test_member_entry_has_no_email(ann, bo, group_id):
+    assert list_members(bo, group_id)[0] == {
+        "userId": ann.id,
+        "displayName": "Ann Lee",
+        "photoUrl": None,
+        "role": "admin",
+        "lastThankedAt": None,
+    }
+
+
+def test_former_member_is_not_listed(api, ann, bo, cy, group_id):
+    leave_group(api, group_id, bo)
+
+    assert [member["userId"] for member in list_members(ann, group_id)] == [ann.id, cy.id]
+
+
+def test_last_thanked_at_counts_only_the_viewers_gifts(ann, bo, cy, group_id):
+    gift = get_json(ann.give(group_id, bo))["gift"]
+    bo.give(group_id, cy)
+
+    timestamps = [member["lastThankedAt"] for member in list_members(ann, group_id)]
+
+    assert timestamps == [None, gift["createdAt"], None]
+
+
+def test_member_limit_is_exact_under_concurrency(api, group_id):
+    api.add_filler_members(group_id, 495)
+
+    def join_group(user):
+        try:
+            api.add_member(group_id, user)
+        except ConflictError as error:
+            return error.code
+        return "joined"
+
+    results = run_concurrently(*[partial(join_group, api.create_user()) for _ in range(5)])
+
+    assert sorted(results) == ["group_full"] * 3 + ["joined"] * 2
+
+
+def test_joining_twice_changes_nothing(api, ann, group_id):
+    membership = api.get_membership(group_id, ann)
+
+    api.add_member(group_id, ann)
+
+    assert api.get_membership(group_id, ann) == membership
+
+
+def test_rejoining_restores_balances_without_the_days_away(api, ann, bo, group_id):
+    bo.give(group_id, ann, 7)
+    api.clock.advance(days=1)
+    leave_group(api, group_id, ann)
+    api.clock.advance(days=7)
+
+    api.add_member(group_id, ann)
+
+    group = ann.get_group(group_id)
+    assert (group["givingBalance"], group["receivedBalance"]) == (40, 7)
+    assert group["viewerRole"] == "member"
