@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from nods.accounts import service
+from nods.accounts import deletion, service
 from nods.accounts.schemas import ServiceInfo, UpdateProfileRequest
 from nods.auth.dependencies import CurrentCaller
-from nods.context import Context, DbSession
+from nods.context import Context, DbSession, Now
 from nods.users.schemas import Me
 from nods.users.service import get_me
 
@@ -21,6 +21,12 @@ async def update_profile(
 ) -> Me:
     await service.update_profile(session, user_id=caller.user_id, changes=body)
     return await get_me(session, user_id=caller.user_id, public_url=context.settings.public_url)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(caller: CurrentCaller, session: DbSession, now: Now) -> None:
+    """Erases the caller's personal data. Their gifts stay, under "Deleted member"."""
+    await deletion.delete_account(session, user_id=caller.user_id, now=now)
 
 
 @router.get("/service-info")

@@ -7,31 +7,35 @@ from io import StringIO
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, text
+from sqlalchemy import Row, Select, exists, select
+from sqlmodel import col
 
 from nods.database import Database, execute
+from nods.gifts.paging import START_POSITION, Position, select_newest_gifts
 from nods.groups.access import Member
+from nods.ledger.models import HiddenGift
+from nods.users.models import User
 
 BATCH_ROW_COUNT = 1000
 FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
 
-BATCH_QUERY = """
-    SELECT
-        gift.ref, gift.created_at, gift.sequence_number, gift.amount, gift.reason,
-        (SELECT display_name FROM users WHERE id = gift.from_user_id) AS giver_name,
-        (SELECT display_name FROM users WHERE id = gift.to_user_id) AS recipient_name,
-        EXISTS (SELECT FROM hidden_gifts WHERE gift_id = gift.id) AS is_hidden
-    FROM gifts AS gift
-    WHERE gift.group_id = :group_id {keyset_condition}
-    ORDER BY gift.created_at DESC, gift.sequence_number DESC
-    LIMIT :row_count
-"""
-SELECT_FIRST_BATCH = text(BATCH_QUERY.format(keyset_condition=""))
-SELECT_NEXT_BATCH = text(
-    BATCH_QUERY.format(
-        keyset_condition="AND (created_at, sequence_number) < (:created_at, :sequence_number)"
-    )
-)
+
+def build_batch_statement() -> Select[Any]:
+    gifts = select_newest_gifts("all", BATCH_ROW_COUNT).subquery()
+    names = select(col(User.display_name))
+    return select(
+        gifts.c.ref,
+        gifts.c.created_at,
+        gifts.c.sequence_number,
+        gifts.c.amount,
+        gifts.c.reason,
+        names.where(col(User.id) == gifts.c.from_user_id).label("giver_name"),
+        names.where(col(User.id) == gifts.c.to_user_id).label("recipient_name"),
+        exists().where(col(HiddenGift.gift_id) == gifts.c.id).label("is_hidden"),
+    ).order_by(gifts.c.created_at.desc(), gifts.c.sequence_number.desc())
+
+
+SELECT_BATCH = build_batch_statement()
 
 
 def escape_formula(value: str) -> str:
@@ -64,14 +68,12 @@ async def stream_feed_csv(database: Database, *, member: Member) -> AsyncIterato
     yield BOM_UTF8 + encode_rows([headings])
 
     time_zone = ZoneInfo(member.time_zone)
-    statement = SELECT_FIRST_BATCH
-    parameters: dict[str, object] = {"group_id": member.group_id, "row_count": BATCH_ROW_COUNT}
+    position = START_POSITION
     while True:
+        parameters = {"group_id": member.group_id, **position._asdict()}
         async with database.open_read_session() as session:
-            gifts = (await execute(session, statement, parameters)).all()
+            gifts = (await execute(session, SELECT_BATCH, parameters)).all()
         if not gifts:
             return
         yield encode_rows(format_gift(gift, time_zone) for gift in gifts)
-        statement = SELECT_NEXT_BATCH
-        parameters["created_at"] = gifts[-1].created_at
-        parameters["sequence_number"] = gifts[-1].sequence_number
+        position = Position(gifts[-1].created_at, gifts[-1].sequence_number)

@@ -1,13 +1,20 @@
+import asyncio
+import secrets
 from typing import Literal
 
-from fastapi import APIRouter
+from fastapi import APIRouter, HTTPException, Response
+from prometheus_client import CONTENT_TYPE_LATEST
 from sqlalchemy import literal, select
 
-from nods.context import DbSession
+from nods.auth.dependencies import BearerCredentials
+from nods.context import Context, DbSession
 from nods.database import execute
+from nods.errors import UnauthorizedError
+from nods.operations.cleanup import schedule_cleanup_job
+from nods.operations.metrics import render_metrics
 from nods.schemas import Schema
 
-router = APIRouter(tags=["operations"])
+router = APIRouter(tags=["operations"], lifespan=schedule_cleanup_job)
 
 
 class HealthResponse(Schema):
@@ -25,3 +32,17 @@ async def check_readiness(session: DbSession) -> HealthResponse:
     """Succeeds while the database answers."""
     await execute(session, select(literal(1)))
     return HealthResponse()
+
+
+@router.get("/metrics", include_in_schema=False)
+async def get_metrics(credentials: BearerCredentials, context: Context) -> Response:
+    expected_token = context.settings.metrics_token
+    if expected_token is None:
+        raise HTTPException(status_code=404)
+    if credentials is None or not secrets.compare_digest(
+        credentials.credentials.encode(), expected_token.get_secret_value().encode()
+    ):
+        raise UnauthorizedError(
+            "The bearer token does not match METRICS_TOKEN.", code="invalid_metrics_token"
+        )
+    return Response(await asyncio.to_thread(render_metrics), media_type=CONTENT_TYPE_LATEST)

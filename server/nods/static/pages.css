@@ -211,6 +211,49 @@ main {
   text-align: center;
 }
 
+.tiers {
+  display: grid;
+  gap: 8px;
+  margin: 0;
+  font-size: 0.875rem;
+}
+
+.tiers div {
+  display: flex;
+  justify-content: space-between;
+  padding: 10px 16px;
+  border-radius: 12px;
+}
+
+.tiers dt {
+  font-weight: 600;
+}
+
+.tiers .member {
+  background: linear-gradient(120deg, #0d2847, #2a5a9e);
+  color: #ffffff;
+}
+
+.tiers .silver {
+  background: linear-gradient(120deg, #aeb7c4, #f0f3f7);
+  color: #1a1d23;
+}
+
+.tiers .gold {
+  background: linear-gradient(120deg, #d4af37, #fbe9a6);
+  color: #2b2100;
+}
+
+.tiers .platinum {
+  background: linear-gradient(120deg, #9db8cb, #e6f3f8);
+  color: #0d2847;
+}
+
+.tiers .black {
+  background: linear-gradient(120deg, #050608, #2b2f38);
+  color: #f2c437;
+}
+
 .button {
   display: flex;
   align-items: center;

@@ -1,0 +1,39 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+
+from fastapi import FastAPI
+from sqlalchemy import func, select
+
+from nods.auth.challenges import delete_expired_records
+from nods.auth.credentials_service import delete_expired_credentials
+from nods.context import AppContext, get_app_context
+from nods.database import execute
+
+JOB_ID = "cleanup"
+TRY_JOB_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtextextended(f"job:{JOB_ID}", 0)))
+
+
+async def run_cleanup_job(context: AppContext) -> None:
+    """Delete expired codes, sessions and credentials, unless another worker is doing so."""
+    now = context.clock.now()
+    async with context.database.open_transaction() as session:
+        if (await execute(session, TRY_JOB_LOCK)).scalar_one():
+            await delete_expired_credentials(session, now=now)
+            await delete_expired_records(session, now=now)
+
+
+@asynccontextmanager
+async def schedule_cleanup_job(app: FastAPI) -> AsyncIterator[None]:
+    """Run at startup, then hourly."""
+    context = get_app_context(app)
+    context.scheduler.add_job(
+        run_cleanup_job,
+        "interval",
+        hours=1,
+        args=[context],
+        id=JOB_ID,
+        next_run_time=datetime.now(UTC),
+        misfire_grace_time=None,
+    )
+    yield
