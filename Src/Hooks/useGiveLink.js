@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { useGetMembersQuery } from "../Services/memberService";
 import { useMe } from "./useMe";
@@ -9,9 +9,10 @@ import { useScreenQuery } from "./useScreenQuery";
 // 422 answers a group id that this server could not have issued.
 const UNKNOWN_GROUP_STATUSES = [404, 422];
 
-function getOutcome({ data, error, isFetching }, userId) {
+/** Members cached before `openedAt` may be out of date, so they decide nothing. */
+function getOutcome({ data, error, cachedAt }, userId, openedAt) {
   if (UNKNOWN_GROUP_STATUSES.includes(error?.status)) return "notInGroup";
-  if (isFetching || error || !data) return null;
+  if (!data || cachedAt < openedAt) return null;
   return data.items.some((member) => member.userId === userId) ? "give" : "holderLeft";
 }
 
@@ -22,14 +23,11 @@ function getOutcome({ data, error, isFetching }, userId) {
 export function useGiveLink({ groupId, userId }) {
   const navigation = useNavigation();
   const isOwnCard = useMe().id === userId;
-  const membersQuery = useGetMembersQuery(groupId, {
-    skip: isOwnCard,
-    refetchOnMountOrArgChange: true,
-  });
-  const query = useScreenQuery(membersQuery);
-  const outcome = isOwnCard
-    ? "ownCard"
-    : getOutcome({ ...query, isFetching: membersQuery.isFetching }, userId);
+  const [openedAt] = useState(Date.now);
+  const query = useScreenQuery(
+    useGetMembersQuery(groupId, { skip: isOwnCard, refetchOnMountOrArgChange: true }),
+  );
+  const outcome = isOwnCard ? "ownCard" : getOutcome(query, userId, openedAt);
   usePendingLinkCleanup(outcome !== null);
 
   useEffect(() => {

@@ -15,13 +15,14 @@ import { isGroupAdmin } from "../../Utils/permissions";
 function ReportsRow({ groupId, onPress }) {
   const reports = useGroupReports(groupId).data?.items ?? [];
   const openCount = reports.filter(({ state }) => state === "open").length;
+  const countText = `${openCount} to review`;
 
   return (
     <SettingsRow
       icon="flag-outline"
       label="Reports"
-      chevron={openCount === 0}
-      trailing={openCount > 0 && <Badge tone="error" label={`${openCount} to review`} />}
+      aria-label={openCount > 0 ? `Reports, ${countText}` : "Reports"}
+      accessory={openCount > 0 && <Badge tone="error" label={countText} />}
       onPress={onPress}
     />
   );

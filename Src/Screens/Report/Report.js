@@ -10,15 +10,14 @@ import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useIsOnline } from "../../Hooks/useIsOnline";
 import { useReportForm } from "../../Hooks/useReportForm";
 import { getErrorMessage } from "../../Utils/errors";
-import { countCodePoints, normalizeText } from "../../Utils/text";
+import { formatLengthCounter } from "../../Utils/text";
 import { LIMITS } from "../../Utils/validation";
 import { withGroup } from "../GroupScope/withGroup";
 
 function Report({ navigation, route, group }) {
   const isOnline = useIsOnline();
   const { form, error, isSent } = useReportForm(route.params);
-  const commentLength = countCodePoints(normalizeText(form.values.comment));
-  const discardDialogProps = useDiscardGuard(commentLength > 0 && !isSent);
+  const discardDialogProps = useDiscardGuard(form.values.comment.trim() !== "" && !isSent);
   const title = `Report this ${route.params.targetType}`;
   const header = <Header title={title} subtitle={group.name} onClose={navigation.goBack} />;
 
@@ -58,7 +57,7 @@ function Report({ navigation, route, group }) {
         optional
         multiline
         placeholder="A sentence or two helps the admins"
-        counter={`${commentLength} / ${LIMITS.comment.max}`}
+        counter={formatLengthCounter(form.values.comment, LIMITS.comment.max)}
         value={form.values.comment}
         onChangeText={form.handleChange("comment")}
         error={form.errors.comment}

@@ -49,6 +49,9 @@ function Reports({ navigation, group }) {
                   member={report.reportedUser}
                   description={formatReportSummary(report)}
                   trailing={<Badge {...BADGE_PROPS_BY_STATE[report.state]} />}
+                  onPress={() =>
+                    navigation.push("Member", { groupId: group.id, userId: report.reportedUser.id })
+                  }
                 />
               ))}
             </RowGroup>

@@ -1,0 +1,48 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
+import { pressButton, waitForRoute } from "../../../dev/Testing/screenActions";
+
+const THIS_WEEK = "2027-01-12T09:00:00Z";
+
+async function renderRecap() {
+  const { ann, bo, priya, group } = seedGroup();
+  const gift = { group, fromUser: ann, toUser: bo, reason: "Stayed late #teamwork" };
+  server.addGift({ ...gift, createdAt: "2027-01-05T09:00:00Z" });
+  server.addGift({ ...gift, createdAt: THIS_WEEK });
+  server.addGift({ ...gift, createdAt: THIS_WEEK });
+  const app = await renderApp({ user: ann, route: "Recap", params: { groupId: group.id } });
+  return { app, priya, group };
+}
+
+test("shows thanks per week and the share of members who gave", async () => {
+  await renderRecap();
+
+  expect(await screen.findByLabelText("This week: 2 gifts")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Week of 4 January: 1 gift")).toBeOnTheScreen();
+  expect(screen.getByText("33%")).toBeOnTheScreen();
+});
+
+test("a top tag opens the feed filtered by it", async () => {
+  const { app } = await renderRecap();
+
+  await pressButton("#teamwork, 3 gifts");
+
+  await waitForRoute(app, "GroupFeed", { searchText: "#teamwork" });
+});
+
+test("a person not thanked lately is one tap from Give", async () => {
+  const { app, priya } = await renderRecap();
+
+  await pressButton("Give to Priya Shah");
+
+  await waitForRoute(app, "Give", { toUserId: priya.id });
+});
+
+test("a group with no gifts gets an empty state", async () => {
+  const { ann, group } = seedGroup();
+
+  await renderApp({ user: ann, route: "Recap", params: { groupId: group.id } });
+
+  expect(await screen.findByText("Nothing to recap yet")).toBeOnTheScreen();
+});
