@@ -8,7 +8,7 @@ export const LIMITS = {
   groupName: { min: 2, max: 40 },
   reason: { min: 3, max: 280 },
   comment: { max: 500 },
-  searchText: { max: 100 },
+  searchText: { max: 280 },
   amount: { min: 1, max: 100 },
   recipients: { min: 1, max: 20 },
   email: { max: 254 },

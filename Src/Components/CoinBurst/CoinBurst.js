@@ -34,7 +34,8 @@ function SmallCoin({ x, y, size, progress }) {
   );
 }
 
-export default function CoinBurst({ icon, size = 88, style }) {
+/** `children` replaces the large coin; `spread` scales the vertical offsets to suit it. */
+export default function CoinBurst({ icon, size = 88, spread = 1, children, style }) {
   const styles = useStyles();
   const progress = useSharedValue(0);
   const growStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.5 + progress.get() / 2 }] }));
@@ -46,10 +47,10 @@ export default function CoinBurst({ icon, size = 88, style }) {
   return (
     <View style={[styles.stage, style]}>
       {SMALL_COINS.map((coin) => (
-        <SmallCoin key={coin.x} {...coin} progress={progress} />
+        <SmallCoin key={coin.x} {...coin} y={coin.y * spread} progress={progress} />
       ))}
       <Animated.View style={growStyle}>
-        <Coin size={size} icon={icon} />
+        {children ?? <Coin size={size} icon={icon} />}
       </Animated.View>
     </View>
   );

@@ -2,8 +2,8 @@ import { LinearGradient } from "expo-linear-gradient";
 
 import { useTheme } from "../../Theme/theme";
 
-const START_POINT = { x: 0.2, y: 0 };
-const END_POINT = { x: 0.8, y: 1 };
+const START_POINT = { x: 0.42, y: 0 };
+const END_POINT = { x: 0.58, y: 1 };
 
 export default function Gradient({ colors, ...viewProps }) {
   const { gradients } = useTheme();

@@ -10,26 +10,8 @@ import Card from "../Card/Card";
 import GiftDirection from "../GiftDirection/GiftDirection";
 import Icon from "../Icon/Icon";
 import SpringPressable from "../SpringPressable/SpringPressable";
+import StatTile from "../StatTile/StatTile";
 import useStyles from "./GroupCardStyles";
-
-function BalanceTile({ label, amount, color, style }) {
-  const styles = useStyles();
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label} ${formatAmount(amount)}`}
-      style={[styles.tile, style]}
-    >
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="heading" color={color} maxFontSizeMultiplier={1.4}>
-        {formatAmount(amount)}
-      </AppText>
-    </View>
-  );
-}
 
 function LatestGift({ group, viewer }) {
   const styles = useStyles();
@@ -92,13 +74,8 @@ export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, on
         </SpringPressable>
         <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={styles.body}>
           <View style={styles.row}>
-            <BalanceTile
-              label="To give"
-              amount={group.givingBalance}
-              color="onGoldTint"
-              style={styles.goldTile}
-            />
-            <BalanceTile label="Received" amount={group.receivedBalance} color="primary" />
+            <StatTile label="To give" value={formatAmount(group.givingBalance)} tone="gold" />
+            <StatTile label="Received" value={formatAmount(group.receivedBalance)} />
           </View>
           <LatestGift group={group} viewer={viewer} />
         </Pressable>

@@ -8,7 +8,7 @@ export default createThemedStyles(({ spacing }) => ({
     alignItems: "center",
     gap: spacing.md,
     minHeight: 56,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   texts: { flex: 1 },
   value: { maxWidth: "50%" },

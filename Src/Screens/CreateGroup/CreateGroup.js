@@ -48,7 +48,7 @@ export default function CreateGroup({ navigation }) {
       <TextField
         label="Group name"
         icon="account-group-outline"
-        placeholder="Harbour Café"
+        placeholder="Your team, flat or club"
         value={form.name}
         onChangeText={form.setName}
         onSubmitEditing={form.submit}
@@ -73,12 +73,12 @@ export default function CreateGroup({ navigation }) {
         <SettingsRow
           leading={<IconDisc icon="forum-outline" size={40} />}
           label="One shared feed"
-          description="Members see every thank-you. No one else does."
+          description="Only members can see it."
         />
         <SettingsRow
           leading={<IconDisc icon="shield-account-outline" size={40} />}
           label="You’re the admin"
-          description="Invite people with a link, and change settings any time."
+          description="Invite people with a link."
         />
       </RowGroup>
     </Screen>

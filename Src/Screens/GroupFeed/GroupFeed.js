@@ -4,13 +4,12 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import GiftCard from "../../Components/GiftCard/GiftCard";
-import GroupUnavailable from "../../Components/GroupUnavailable/GroupUnavailable";
 import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useGroup } from "../../Hooks/useGroup";
 import { useGroupFeed } from "../../Hooks/useGroupFeed";
+import { withGroup } from "../GroupScope/withGroup";
 import FeedEmptyState from "./FeedEmptyState";
 import FeedFilters from "./FeedFilters";
 import FeedFooter from "./FeedFooter";
@@ -122,18 +121,16 @@ function Feed({ group, initialSearchText, navigation }) {
   );
 }
 
-export default function GroupFeed({ navigation, route }) {
-  const { groupId, searchText } = route.params;
-  const groupQuery = useGroup(groupId);
-
-  if (!groupQuery.group)
-    return <GroupUnavailable title="Group" groupQuery={groupQuery} onBack={navigation.goBack} />;
+function GroupFeed({ group, navigation, route }) {
+  const { searchText } = route.params;
   return (
     <Feed
-      key={`${groupId} ${searchText}`}
-      group={groupQuery.group}
+      key={`${group.id} ${searchText}`}
+      group={group}
       initialSearchText={searchText}
       navigation={navigation}
     />
   );
 }
+
+export default withGroup(GroupFeed);
