@@ -1,6 +1,6 @@
 import { api, CURSOR_PAGING } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["GiftRequest"]} GiftRequest */
+/** @typedef {import("./apiTypes").components["schemas"]["GiftRequestResponse"]} GiftRequest */
 
 /** Applies a declined or cancelled request at once, so that its card does not await the refetch. */
 async function updateListedRequest(direction, { dispatch, queryFulfilled }) {

@@ -34,7 +34,7 @@ export function getContract(pattern) {
   );
   const operation = document.paths[documentedPath]?.[method.toLowerCase()];
   if (!operation) {
-    return { checkRequest() {}, checkResponse() {} };
+    throw new Error(`openapi.json has no operation for "${pattern}"`);
   }
   const operationPath = ["paths", documentedPath, method.toLowerCase()];
   const successStatus = Object.keys(operation.responses).find((status) => status.startsWith("2"));

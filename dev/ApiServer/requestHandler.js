@@ -30,7 +30,7 @@ export function executeCall(state, call) {
   contract.checkRequest(call);
   const body = handle({ ...call, state, viewer, params });
   contract.checkResponse(body);
-  return { status: contract.successStatus ?? (body ? 200 : 204), body };
+  return { status: contract.successStatus, body };
 }
 
 const toErrorResult = ({ status, code, detail }) => ({ status, body: { detail, code } });

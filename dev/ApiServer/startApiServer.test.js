@@ -2,7 +2,9 @@ import axios from "axios";
 
 import { createTestTransport } from "../Testing/createTestTransport";
 import { seedGroup, server } from "../Testing/testServer";
+import { getContract } from "./contract";
 import { addSession } from "./records";
+import { routeModules } from "./routeTable";
 
 function createGiver() {
   const { ann, bo, group } = seedGroup();
@@ -53,4 +55,30 @@ test("a delayed call fails with a timeout once the client's timeout is expired",
   const [result] = await Promise.allSettled([sendGift(), transport.expireTimeout(delay)]);
 
   expect(result.reason.message).toBe("timeout of 10000ms exceeded");
+});
+
+test("every route is an operation of openapi.json", () => {
+  const patterns = routeModules.flatMap(({ publicRoutes, routes }) =>
+    Object.keys({ ...publicRoutes, ...routes }),
+  );
+
+  expect(() => patterns.forEach(getContract)).not.toThrow();
+});
+
+test("a response with a field that openapi.json lacks is an error", () => {
+  const user = server.addUser({ nickname: "Ann" });
+
+  expect(() => server.callAs(user, "GET /me")).toThrow(/additional properties.*nickname/);
+});
+
+test("a response with a field of the wrong type is an error", () => {
+  const user = server.addUser({ statusPoints: "many" });
+
+  expect(() => server.callAs(user, "GET /me")).toThrow("body/statusPoints must be integer");
+});
+
+test("a request that lacks a required field is an error", () => {
+  const user = server.addUser();
+
+  expect(() => server.callAs(user, "POST /groups", {})).toThrow("required property 'name'");
 });

@@ -10,6 +10,15 @@ const sendOverNodeHttp = nodeAxios.getAdapter("http");
 /** The `http` and `socket` adapters for Jest, which has neither XMLHttpRequest nor WebSocket. */
 export function createTestTransport({ baseUrl, network }) {
   const httpAgent = new Agent();
+  const readySockets = new Set();
+
+  function openSocket(url) {
+    const socket = new WebSocket(url);
+    // Node throws on an error event with no listener; the app handles the close event that follows.
+    socket.on("error", () => {});
+    socket.once("message", () => readySockets.add(socket));
+    return socket;
+  }
 
   async function sendHttpRequest(config) {
     if (!network.isOnline) {
@@ -26,8 +35,11 @@ export function createTestTransport({ baseUrl, network }) {
   return {
     adapters: {
       http: { baseUrl, adapter: sendHttpRequest },
-      socket: { open: (url) => new WebSocket(url) },
+      socket: { open: openSocket },
     },
+
+    /** True once the app has received "ready" on a socket that is still open. */
+    isSocketReady: () => [...readySockets].some(({ readyState }) => readyState === WebSocket.OPEN),
 
     /** Fires the client's timeout, with no 10 s wait, on the calls that `delay` is blocking. */
     async expireTimeout(delay) {

@@ -4,6 +4,9 @@ import "@shopify/flash-list/jestSetup";
 jest.dontMock("@shopify/flash-list");
 
 jest.mock("@gorhom/bottom-sheet", () => require("./Mocks/bottomSheet"));
+jest.mock("react-native-gesture-handler", () => ({
+  GestureHandlerRootView: require("react-native").View,
+}));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
@@ -12,3 +15,5 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+// A CSS parser of 130 modules, which the QR code imports only for SVG logos.
+jest.mock("react-native-svg/css", () => ({}));

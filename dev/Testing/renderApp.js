@@ -64,6 +64,15 @@ async function navigate(routeName, params) {
   act(() => navigationRef.navigate(name, routeParams));
 }
 
+/** Resolves once no query or mutation is pending. */
+function waitForIdle() {
+  return waitFor(() => {
+    const { mutations, queries } = runningProcess.store.getState().api;
+    const calls = Object.values({ ...mutations, ...queries });
+    expect(calls.filter((call) => call?.status === "pending")).toEqual([]);
+  }, POLLING_OPTIONS);
+}
+
 /**
  * Mounts the whole app against `server`. Nothing is awaited but the navigation to `route`.
  * @param {object} [options]
@@ -78,7 +87,15 @@ export async function renderApp({ user, route, params, adapters = createFakeAdap
     await adapters.secureStorage.setItem(SESSION_TOKEN_KEY, addSession(server.state, user));
   }
   launchProcess(adapters);
-  if (route) await navigate(route, params);
+
+  const waitForSocket = () =>
+    waitFor(() => expect(transport.isSocketReady()).toBe(true), POLLING_OPTIONS);
+
+  if (route) {
+    // The socket's first event causes a refetch, which must not race the test's own calls.
+    if (adapters.network.isOnline) await waitForSocket();
+    await navigate(route, params);
+  }
 
   return {
     adapters,
@@ -89,9 +106,8 @@ export async function renderApp({ user, route, params, adapters = createFakeAdap
     setIsOnline: (isOnline) => act(() => adapters.network.setIsOnline(isOnline)),
     changeAppState: (state) => act(() => adapters.appState.changeState(state)),
     openLink: (url) => act(() => adapters.links.receiveUrl(url)),
-
-    waitForSocket: () =>
-      waitFor(() => expect(server.events.getConnectionCount()).toBe(1), POLLING_OPTIONS),
+    waitForSocket,
+    waitForIdle,
 
     /** A cold start on the same storage. With `isCrash`, throttled cache writes are lost. */
     async restart({ isCrash = false, isOnline = adapters.network.isOnline } = {}) {

@@ -4,6 +4,9 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 8;
+
 let consoleMessages = [];
 
 for (const methodName of ["warn", "error"]) {

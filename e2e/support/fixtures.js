@@ -37,6 +37,8 @@ const test = baseTest.extend({
       const context = await browser.newContext({ storageState: createStorageState(member) });
       contexts.push(context);
       await context.addInitScript(configurePreview, apiUrl);
+      // A Metro server named by E2E_APP_URL would reload the page whenever a file is saved.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
       collectErrors(page, errorMessages);
       await beforeLoad?.(page);

@@ -6,6 +6,7 @@ import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useNotificationSettings } from "../../Hooks/useNotificationSettings";
+import { useSettingSwitch } from "../../Hooks/useSettingSwitch";
 import PermissionCard from "./PermissionCard";
 
 const NOTIFICATION_KINDS = [
@@ -29,7 +30,12 @@ const NOTIFICATION_KINDS = [
   },
 ];
 
-function GroupSwitchRow({ group, switchProps }) {
+function KindRow({ isOn, onSave, ...rowProps }) {
+  return <SettingsRow {...rowProps} {...useSettingSwitch(isOn, onSave)} />;
+}
+
+function GroupRow({ group, onSave }) {
+  const switchProps = useSettingSwitch(!group.isMuted, (isOn) => onSave(group.id, !isOn));
   return (
     <SettingsRow
       icon={switchProps.switchValue ? "bell-outline" : "bell-off-outline"}
@@ -40,13 +46,18 @@ function GroupSwitchRow({ group, switchProps }) {
   );
 }
 
-function SettingsSections({ groups, getGroupSwitch, getKindSwitch }) {
+function SettingsSections({ settings, groups, saveGroupMuted, saveSetting }) {
   return (
     <>
       <SectionTitle title="Tell me about" />
       <RowGroup>
         {NOTIFICATION_KINDS.map(({ name, ...rowProps }) => (
-          <SettingsRow key={name} {...rowProps} {...getKindSwitch(name)} />
+          <KindRow
+            key={name}
+            isOn={settings[name]}
+            onSave={(isOn) => saveSetting(name, isOn)}
+            {...rowProps}
+          />
         ))}
       </RowGroup>
       {groups.length > 0 && (
@@ -54,7 +65,7 @@ function SettingsSections({ groups, getGroupSwitch, getKindSwitch }) {
           <SectionTitle title="From these groups" />
           <RowGroup>
             {groups.map((group) => (
-              <GroupSwitchRow key={group.id} group={group} switchProps={getGroupSwitch(group)} />
+              <GroupRow key={group.id} group={group} onSave={saveGroupMuted} />
             ))}
           </RowGroup>
           <AppText variant="caption" color="textSecondary" align="center">
@@ -67,7 +78,7 @@ function SettingsSections({ groups, getGroupSwitch, getKindSwitch }) {
 }
 
 export default function NotificationSettings({ navigation }) {
-  const { query, ...settings } = useNotificationSettings();
+  const { query, ...sectionProps } = useNotificationSettings();
 
   return (
     <Screen
@@ -76,7 +87,9 @@ export default function NotificationSettings({ navigation }) {
       refreshing={query.isRefreshing}
     >
       <PermissionCard />
-      <QueryContent query={query}>{() => <SettingsSections {...settings} />}</QueryContent>
+      <QueryContent query={query}>
+        {(settings) => <SettingsSections settings={settings} {...sectionProps} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import { useEffect } from "react";
 import { View } from "react-native";
-import Animated, { FadeIn, ZoomIn } from "react-native-reanimated";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import AppText from "../../Components/AppText/AppText";
 import Button from "../../Components/Button/Button";
+import CoinBurst from "../../Components/CoinBurst/CoinBurst";
 import { DialogPortal } from "../../Components/Dialog/DialogProvider";
 import Screen from "../../Components/Screen/Screen";
 import { useAdapters } from "../../Hooks/useAdapters";
@@ -14,7 +15,6 @@ import useStyles from "./TierCelebrationStyles";
 import TierMedal from "./TierMedal";
 
 const FADE_IN = FadeIn.duration(240);
-const SPRING_IN = ZoomIn.springify().delay(120);
 
 function describeNextTier({ nextTier, nextTierPoints, statusPoints }) {
   if (!nextTier) return "There is no higher tier. Thank you!";
@@ -48,9 +48,9 @@ export default function TierCelebration({ me, onFinish }) {
           contentStyle={styles.content}
           footer={<Button label="Continue" variant="gold" onPress={onFinish} />}
         >
-          <Animated.View entering={SPRING_IN}>
+          <CoinBurst spread={2.6}>
             <TierMedal tier={me.tier} />
-          </Animated.View>
+          </CoinBurst>
           <View style={styles.texts}>
             <AppText variant="overline" color="onNavyGold" align="center">
               New tier

@@ -21,7 +21,11 @@ function requireRequest({ state, viewer, params }, viewerFields) {
 function requireOpenRequest(call, viewerFields) {
   const request = requireRequest(call, viewerFields);
   if (!isOpen(request)) {
-    throw new ApiError(409, "request_not_open", `This request was already ${request.state}.`);
+    throw new ApiError(
+      409,
+      `request_${request.state}`,
+      `This request was already ${request.state}.`,
+    );
   }
   return request;
 }
@@ -61,7 +65,11 @@ export const routes = {
       .filter(isOpen)
       .filter((request) => request.groupId === groupId && request.fromUserId === viewer.id);
     if (openRequests.length >= MAX_OPEN_REQUEST_COUNT) {
-      throw new ApiError(409, "request_limit", "You already have 5 open requests in this group.");
+      throw new ApiError(
+        409,
+        "too_many_requests",
+        "You already have 5 open requests in this group.",
+      );
     }
     const group = findById(state.groups, groupId);
     const toUser = findById(state.users, toUserId);

@@ -1,11 +1,30 @@
-const { useState } = require("react");
-const packagedMock = require("react-native-reanimated/mock");
+import { useState } from "react";
+import { View } from "react-native";
 
-/** The packaged mock, in which animations finish at once, with the two hooks that it gets wrong. */
-module.exports = {
-  ...packagedMock,
-  useReducedMotion: jest.fn(() => false),
-  useSharedValue(initialValue) {
-    return useState(packagedMock.useSharedValue(initialValue))[0];
-  },
-};
+// Animations finish at once. The packaged mock loads all 300 modules of the library in every test
+// file, and its shared values do not persist across renders.
+
+function createSharedValue(initialValue) {
+  let value = initialValue;
+  return {
+    get: () => value,
+    set(newValue) {
+      value = newValue;
+    },
+  };
+}
+
+const layoutAnimation = { duration: () => layoutAnimation };
+
+const getTargetValue = (targetValue) => targetValue;
+
+export default { View, createAnimatedComponent: (Component) => Component };
+
+export const FadeIn = layoutAnimation;
+export const FadeInUp = layoutAnimation;
+export const useAnimatedStyle = (createStyle) => createStyle();
+export const useSharedValue = (initialValue) => useState(() => createSharedValue(initialValue))[0];
+export const withRepeat = getTargetValue;
+export const withSequence = (...targetValues) => targetValues.at(-1);
+export const withSpring = getTargetValue;
+export const withTiming = getTargetValue;
