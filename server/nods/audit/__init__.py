@@ -1,0 +1,1 @@
+"""Recomputes the ledger from history: `python -m nods.audit`."""
