@@ -139,7 +139,7 @@ def check_readmission(invite: Invite, removed_membership: Membership) -> None:
     if not (invite.is_created_by_admin and removed_at and invite.created_at > removed_at):
         raise ConflictError(
             "You were removed from this group, so you need a new invite from one of its admins.",
-            code="invite_not_valid",
+            code="removed_from_group",
         )
 
 
