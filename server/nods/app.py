@@ -82,6 +82,8 @@ def create_api() -> FastAPI:
         # Both pages load their scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,
+        # OpenTelemetry is not used, and looking for its providers costs time on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     add_error_handlers(app)
     for router in ROUTERS:

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import AsyncIterator, Callable, Mapping, Sequence
+from collections.abc import AsyncIterator, Callable, Mapping
 from contextlib import asynccontextmanager
 from typing import Any
 
@@ -90,7 +90,7 @@ class Database:
 async def execute(
     session: AsyncSession,
     statement: Executable,
-    parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]] | None = None,
+    parameters: Mapping[str, Any] | None = None,
 ) -> Result[Any]:
     """Run a column select, DML or text statement. `session.exec` is for selects of whole models."""
     if session.new or session.dirty or session.deleted:

@@ -14,7 +14,7 @@ from nods.gifts.paging import (
 )
 from nods.gifts.schemas import FeedPage
 from nods.gifts.search import search_gift_ids, split_terms
-from nods.gifts.views import SELECT_VISIBLE_GIFTS, build_gift, select_gift_rows
+from nods.gifts.views import SELECT_VISIBLE_GIFTS, build_gift_fields, select_gift_rows
 
 Direction = Literal["received", "given"]
 
@@ -61,6 +61,5 @@ async def get_feed_page(
     if len(rows) > PAGE_SIZE:
         last_row = rows[PAGE_SIZE - 1]
         next_cursor = encode_cursor(Position(last_row.created_at, last_row.sequence_number))
-    return FeedPage(
-        items=[build_gift(row, public_url) for row in rows[:PAGE_SIZE]], next_cursor=next_cursor
-    )
+    items = [build_gift_fields(row, public_url) for row in rows[:PAGE_SIZE]]
+    return FeedPage.model_validate({"items": items, "nextCursor": next_cursor})

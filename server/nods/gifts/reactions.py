@@ -12,7 +12,7 @@ from nods.gifts.schemas import ReactionCount
 from nods.gifts.views import (
     IS_VISIBLE_GIFT,
     GiftNotFoundError,
-    build_reaction_counts,
+    build_reaction_fields,
     select_reaction_counts,
 )
 from nods.ledger.models import Gift
@@ -48,7 +48,7 @@ async def set_reaction(
         await session.delete(reaction)
 
     counts = (await execute(session, SELECT_REACTION_COUNTS, parameters)).scalar()
-    reactions = build_reaction_counts(counts)
+    reactions = [ReactionCount(**fields) for fields in build_reaction_fields(counts)]
     if has_reacted != (reaction is not None):
         event = build_group_event(
             group_id,

@@ -3,7 +3,7 @@
 import hashlib
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -14,16 +14,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from nods.clock import get_local_date
 from nods.database import execute
 from nods.errors import ConflictError, InvalidInputError
-from nods.events.service import Event, build_group_event
+from nods.events.service import build_group_event
 from nods.gifts.models import IdempotencyKey
 from nods.gifts.references import generate_reference
 from nods.gifts.schemas import BatchReceipt, GiftReceipt, GiftResponse
 from nods.gifts.statements import LOCK_PARTICIPANTS, RECORD_GIFT
-from nods.gifts.tags import store_tags
+from nods.gifts.tags import extract_tags
 from nods.gifts.views import list_gifts
 from nods.groups.access import GroupNotFoundError
-from nods.groups.models import Membership
-from nods.groups.service import store_allowance
 from nods.ledger.allowance import compute_allowance
 from nods.ledger.points import RECIPIENT_POINTS_PER_GIFT, compute_giver_points
 from nods.notifications.delivery import stage_notification
@@ -121,15 +119,18 @@ async def create_gifts(
     if total_amount > allowance.giving_balance:
         raise ConflictError("Not enough Nods to give", code="insufficient_balance")
 
-    if allowance.last_allowance_date != giver.last_allowance_date:
-        membership = await session.get_one(
-            Membership, (order.group_id, order.giver_id), populate_existing=True
-        )
-        store_allowance(session, membership=membership, time_zone=giver.time_zone, now=now)
     gifts = [
-        await record_gift(session, order, gift_id, giver, participants[user_id], now, public_url)
-        for gift_id, user_id in zip(gift_ids, order.recipient_ids, strict=True)
+        build_new_gift(order, gift_id, giver, participants[recipient_id], now, public_url)
+        for gift_id, recipient_id in zip(gift_ids, order.recipient_ids, strict=True)
     ]
+    for gift in gifts:
+        await record_gift(
+            session,
+            gift,
+            recipient=participants[gift.to_user.id],
+            credited_amount=allowance.credited_amount if gift is gifts[0] else 0,
+            last_allowance_date=allowance.last_allowance_date,
+        )
     return GiftResult(
         gifts=gifts,
         giving_balance=allowance.giving_balance - total_amount,
@@ -179,8 +180,7 @@ def check_recipients(order: GiftOrder, participants: dict[UUID, Participant]) ->
         raise ConflictError(f"{subject} is no longer in the group.", code="recipient_not_member")
 
 
-async def record_gift(
-    session: AsyncSession,
+def build_new_gift(
     order: GiftOrder,
     gift_id: UUID,
     giver: Participant,
@@ -188,7 +188,7 @@ async def record_gift(
     now: datetime,
     public_url: str,
 ) -> GiftResponse:
-    gift = GiftResponse(
+    return GiftResponse(
         id=gift_id,
         ref=generate_reference(),
         group_id=order.group_id,
@@ -201,41 +201,50 @@ async def record_gift(
         created_at=now,
         reactions=[],
     )
+
+
+async def record_gift(
+    session: AsyncSession,
+    gift: GiftResponse,
+    *,
+    recipient: Participant,
+    credited_amount: int,
+    last_allowance_date: date,
+) -> None:
+    """Store `gift` with the giver's allowance and announce it, replacing a `ref` that is taken."""
     notification = build_notification(
         "gift_received",
         group_id=gift.group_id,
         subject_id=gift.id,
-        sender_name=giver.display_name,
+        sender_name=gift.from_user.display_name,
         amount=gift.amount,
         reason=gift.reason,
     )
-    events = stage_notification(
+    notification_events = stage_notification(
         session, notification, recipient_id=recipient.id, delivery=recipient
     )
-    while not await insert_gift(session, gift, events):
+    tags = extract_tags(gift.reason)
+    while True:
+        gift_event = build_group_event(gift.group_id, "gift_created", gift=gift)
+        parameters = {
+            "id": gift.id,
+            "ref": gift.ref,
+            "group_id": gift.group_id,
+            "from_user_id": gift.from_user.id,
+            "to_user_id": gift.to_user.id,
+            "amount": gift.amount,
+            "reason": gift.reason,
+            "search_text": fold_text(gift.reason),
+            "request_id": gift.request_id,
+            "created_at": gift.created_at,
+            "credited_amount": credited_amount,
+            "last_allowance_date": last_allowance_date,
+            "giver_points": compute_giver_points(gift.amount),
+            "recipient_points": RECIPIENT_POINTS_PER_GIFT,
+            "folded_tags": "\n".join(tags.keys()),
+            "tags": "\n".join(tags.values()),
+            "events": "\n".join([gift_event, *notification_events]),
+        }
+        if (await execute(session, RECORD_GIFT, parameters)).first() is not None:
+            return
         gift.ref = generate_reference()
-    await store_tags(session, gift=gift)
-    return gift
-
-
-async def insert_gift(session: AsyncSession, gift: GiftResponse, other_events: list[Event]) -> bool:
-    """Store `gift`, move the balances and points, and publish it; False if its `ref` is taken."""
-    parameters = {
-        "id": gift.id,
-        "ref": gift.ref,
-        "group_id": gift.group_id,
-        "from_user_id": gift.from_user.id,
-        "to_user_id": gift.to_user.id,
-        "amount": gift.amount,
-        "reason": gift.reason,
-        "search_text": fold_text(gift.reason),
-        "request_id": gift.request_id,
-        "created_at": gift.created_at,
-        "giver_points": compute_giver_points(gift.amount),
-        "recipient_points": RECIPIENT_POINTS_PER_GIFT,
-        "event_payloads": [
-            build_group_event(gift.group_id, "gift_created", gift=gift),
-            *other_events,
-        ],
-    }
-    return (await execute(session, RECORD_GIFT, parameters)).first() is not None

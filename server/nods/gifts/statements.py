@@ -45,7 +45,8 @@ LOCK_PARTICIPANTS = (
     .with_for_update(key_share=True, of=[User, Membership])
 )
 
-# Returns no row, and changes nothing, if `ref` is taken.
+# Returns no row, and changes nothing, if `ref` is taken. Lists arrive as lines of one string,
+# because psycopg escapes array elements in Python.
 RECORD_GIFT = text(f"""
     WITH gift AS (
         INSERT INTO gifts (
@@ -57,10 +58,15 @@ RECORD_GIFT = text(f"""
             :request_id, :created_at
         )
         ON CONFLICT (ref) DO NOTHING
-        RETURNING group_id, from_user_id, to_user_id, amount
+        RETURNING id, group_id, from_user_id, to_user_id, amount, created_at
+    ), allowance AS (
+        INSERT INTO allowance_credits (group_id, user_id, amount, allowance_date, created_at)
+        SELECT group_id, from_user_id, :credited_amount, :last_allowance_date, created_at
+        FROM gift WHERE :credited_amount > 0
     ), debit AS (
         UPDATE memberships
-        SET giving_balance = giving_balance - gift.amount,
+        SET giving_balance = giving_balance + :credited_amount - gift.amount,
+            last_allowance_date = :last_allowance_date,
             given_amount = given_amount + gift.amount,
             given_count = given_count + 1
         FROM gift WHERE memberships.group_id = gift.group_id AND user_id = gift.from_user_id
@@ -75,7 +81,12 @@ RECORD_GIFT = text(f"""
     ), recipient_points AS (
         UPDATE users SET status_points = status_points + :recipient_points
         FROM gift WHERE users.id = gift.to_user_id
+    ), tags AS (
+        INSERT INTO gift_tags (gift_id, group_id, created_at, folded_tag, tag)
+        SELECT id, group_id, created_at, folded_tag, tag
+        FROM gift, unnest(string_to_array(:folded_tags, chr(10)), string_to_array(:tags, chr(10)))
+            AS spellings (folded_tag, tag)
     )
     SELECT pg_notify('{EVENT_CHANNEL}', payload)
-    FROM gift, unnest(CAST(:event_payloads AS text[])) AS payload
+    FROM gift, unnest(string_to_array(:events, chr(10))) AS payload
 """)

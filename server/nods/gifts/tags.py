@@ -6,21 +6,19 @@ from collections import Counter
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.database import execute
 from nods.gifts.models import GiftTag
-from nods.gifts.schemas import GiftResponse, TagCount
+from nods.gifts.schemas import TagCount
 from nods.text import fold_text
 
 # `re` has no class for combining marks, so they are replaced by NUL before matching.
-TAG_PATTERN = re.compile(r"(?<![^\W_])#(\w[\w\0]*(?:-[\w\0]+)*)")
+TAG_PATTERN = re.compile(r"(?<![^\W_])#(\w[\w\0]*(?:-+[\w\0]+)*)")
 MAX_TAG_LENGTH = 100
 RECENT_TAG_USE_COUNT = 5000
-
-INSERT_TAG = insert(GiftTag)
 
 
 def extract_tags(text: str) -> dict[str, str]:
@@ -37,16 +35,6 @@ def extract_tags(text: str) -> dict[str, str]:
         if len(folded_tag) <= MAX_TAG_LENGTH:
             tags.setdefault(folded_tag, tag)
     return tags
-
-
-async def store_tags(session: AsyncSession, *, gift: GiftResponse) -> None:
-    gift_columns = {"gift_id": gift.id, "group_id": gift.group_id, "created_at": gift.created_at}
-    rows = [
-        gift_columns | {"folded_tag": folded_tag, "tag": tag}
-        for folded_tag, tag in extract_tags(gift.reason).items()
-    ]
-    if rows:
-        await execute(session, INSERT_TAG, rows)
 
 
 async def list_top_tags(

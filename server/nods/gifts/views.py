@@ -1,6 +1,5 @@
 """Gifts as one viewer sees them, with current names and the viewer's own reactions."""
 
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -25,12 +24,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from nods.database import execute
 from nods.errors import NotFoundError
 from nods.gifts.models import EMOJIS, IdempotencyKey, Reaction
-from nods.gifts.schemas import GiftDetailsResponse, GiftResponse, ReactionCount, Reactor
+from nods.gifts.schemas import GiftDetailsResponse, GiftResponse, Reactor
 from nods.groups.access import IS_ACTIVE_MEMBERSHIP
 from nods.groups.models import Membership
 from nods.ledger.models import Gift, HiddenGift
 from nods.users.models import User
-from nods.users.schemas import build_person
+from nods.users.schemas import build_person, build_photo_url
 
 
 class GiftNotFoundError(NotFoundError):
@@ -55,7 +54,7 @@ def select_reaction_counts(gift_id: Any) -> ScalarSelect[Any]:
 
 
 def select_gift_rows(gifts: FromClause) -> Select[Any]:
-    """Select build_gift's columns, in feed order, for `gifts`, a subquery of whole gift rows."""
+    """Select rows for build_gift_fields, in feed order, from a subquery of whole gifts."""
     giver, recipient = aliased(User, name="giver"), aliased(User, name="recipient")
     return (
         select(
@@ -94,29 +93,56 @@ SELECT_VISIBLE_GIFTS = select_gift_rows(
 )
 
 
-def build_reaction_counts(counts: Iterable[list[Any]] | None) -> list[ReactionCount]:
+def build_reaction_fields(counts: list[list[Any]] | None) -> list[dict[str, Any]]:
+    if counts is None:
+        return []
     return [
-        ReactionCount(emoji=emoji, count=count, has_reacted=has_reacted)
-        for emoji, count, has_reacted in sorted(counts or (), key=lambda row: EMOJIS.index(row[0]))
+        {"emoji": emoji, "count": count, "hasReacted": has_reacted}
+        for emoji, count, has_reacted in sorted(counts, key=lambda row: EMOJIS.index(row[0]))
     ]
 
 
-def build_gift(row: Row[Any], public_url: str) -> GiftResponse:
-    return GiftResponse(
-        id=row.id,
-        ref=row.ref,
-        group_id=row.group_id,
-        from_user=build_person(row.from_user_id, row.giver_name, row.giver_photo_id, public_url),
-        to_user=build_person(
-            row.to_user_id, row.recipient_name, row.recipient_photo_id, public_url
-        ),
-        amount=row.amount,
-        reason=row.reason,
-        request_id=row.request_id,
-        is_hidden=row.is_hidden,
-        created_at=row.created_at,
-        reactions=build_reaction_counts(row.reaction_counts),
-    )
+def build_gift_fields(row: Row[Any], public_url: str) -> dict[str, Any]:
+    """Return GiftResponse's fields. Pydantic validates a page of these in one native call."""
+    (
+        gift_id,
+        ref,
+        group_id,
+        amount,
+        reason,
+        request_id,
+        created_at,
+        _,
+        giver_id,
+        giver_name,
+        giver_photo_id,
+        recipient_id,
+        recipient_name,
+        recipient_photo_id,
+        is_hidden,
+        reaction_counts,
+    ) = row
+    return {
+        "id": gift_id,
+        "ref": ref,
+        "groupId": group_id,
+        "fromUser": {
+            "id": giver_id,
+            "displayName": giver_name,
+            "photoUrl": build_photo_url(giver_photo_id, public_url),
+        },
+        "toUser": {
+            "id": recipient_id,
+            "displayName": recipient_name,
+            "photoUrl": build_photo_url(recipient_photo_id, public_url),
+        },
+        "amount": amount,
+        "reason": reason,
+        "requestId": request_id,
+        "isHidden": is_hidden,
+        "createdAt": created_at,
+        "reactions": build_reaction_fields(reaction_counts),
+    }
 
 
 async def list_gifts(
@@ -125,7 +151,7 @@ async def list_gifts(
     """Return those of `gift_ids` that are in the viewer's groups, in the order given."""
     parameters = {"gift_ids": gift_ids, "viewer_id": viewer_id}
     rows = await execute(session, SELECT_VISIBLE_GIFTS, parameters)
-    gifts = {row.id: build_gift(row, public_url) for row in rows}
+    gifts = {row.id: GiftResponse(**build_gift_fields(row, public_url)) for row in rows}
     return [gifts[gift_id] for gift_id in gift_ids if gift_id in gifts]
 
 
