@@ -31,4 +31,6 @@ export const BottomSheetFlatList = FlatList;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
 export const BottomSheetView = View;
-export const useBottomSheetScrollableCreator = () => ScrollView;
+
+const renderScrollView = (props) => <ScrollView {...props} />;
+export const useBottomSheetScrollableCreator = () => renderScrollView;
