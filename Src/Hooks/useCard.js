@@ -5,12 +5,7 @@ import { useScreenQuery } from "./useScreenQuery";
 /** Everything on the card comes from the cache, so it also shows offline. */
 export function useCard(groupId) {
   const me = useMe();
-  const query = useScreenQuery(useGetGroupsQuery());
+  const groupsQuery = useScreenQuery(useGetGroupsQuery());
 
-  return {
-    me,
-    query,
-    group: query.data?.items.find(({ id }) => id === groupId),
-    giveUrl: `${me.publicUrl}/give/${groupId}/${me.id}`,
-  };
+  return { me, groupsQuery, giveUrl: `${me.publicUrl}/give/${groupId}/${me.id}` };
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { useToast } from "../Components/Toast/Toast";
@@ -9,38 +8,21 @@ import {
   getPromptFailureMessage,
   getUnavailableReason,
 } from "../Utils/biometrics";
-import { getErrorMessage } from "../Utils/errors";
 import { useAdapters } from "./useAdapters";
 import { useBiometricAccount } from "./useBiometricAccount";
 import { useBiometricCapability } from "./useBiometricCapability";
 import { useIsOnline } from "./useIsOnline";
 import { useMe } from "./useMe";
+import { useSettingSwitch } from "./useSettingSwitch";
 
 const OFFLINE_REASON = "Needs a connection";
-const WEAK_BIOMETRICS_REASON = "This phone’s unlock isn’t secure enough for signing in";
+const WEAK_BIOMETRICS_REASON = "This phone’s unlock isn’t secure enough";
 
-/** Shows the requested value while `saveValue`, which resolves to `{result?, error?}`, is pending. */
-function useSavedSwitch(savedValue, saveValue) {
-  const { showToast } = useToast();
-  const [pendingValue, setPendingValue] = useState(null);
-
-  async function changeValue(value) {
-    if (pendingValue !== null) return;
-    setPendingValue(value);
-    const { result, error } = await saveValue(value);
-    setPendingValue(null);
-
-    const message = error ? getErrorMessage(error) : getPromptFailureMessage(result);
-    if (message) showToast(message, { tone: "error" });
-  }
-
-  return { value: pendingValue ?? savedValue, changeValue };
-}
-
-/** Returns both biometric switches as `{value, changeValue, disabledReason}`, or null until known. */
+/** Returns each switch's SettingsRow props with a `disabledReason`, or null until they are known. */
 export function useSecuritySettings() {
   const dispatch = useDispatch();
   const { biometrics } = useAdapters();
+  const { showToast } = useToast();
   const me = useMe();
   const isOnline = useIsOnline();
   const capability = useBiometricCapability();
@@ -49,28 +31,33 @@ export function useSecuritySettings() {
   const method = getBiometricMethod(capability);
   const hasCredential = account?.userId === me.id;
 
-  const appLock = useSavedSwitch(me.appLock, async (isEnabled) => {
+  function reportPromptResult(result) {
+    const message = getPromptFailureMessage(result);
+    if (message) showToast(message, { tone: "error" });
+  }
+
+  const appLock = useSettingSwitch(me.appLock, async (isEnabled) => {
     const result = isEnabled ? await biometrics.authenticate("Turn on app lock") : "success";
-    return result === "success" ? updateMe({ appLock: isEnabled }) : { result };
+    reportPromptResult(result);
+    if (result === "success") await updateMe({ appLock: isEnabled }).unwrap();
   });
 
-  const biometricSignIn = useSavedSwitch(hasCredential, async (isEnabled) => {
-    if (!isEnabled) {
+  const biometricSignIn = useSettingSwitch(hasCredential, async (isEnabled) => {
+    if (isEnabled) {
+      reportPromptResult(await dispatch(enableBiometricSignIn(me, `Sign in with ${method.name}`)));
+      await reloadAccount();
+    } else {
       await forgetAccount();
-      return {};
     }
-    const outcome = await dispatch(enableBiometricSignIn(me, `Sign in with ${method.name}`));
-    await reloadAccount();
-    return outcome;
   });
 
   if (capability === undefined || account === undefined) return null;
 
-  // A setting that is on stays switchable when biometrics become unavailable.
   const unavailableReason = getUnavailableReason(capability);
   const offlineReason = isOnline ? null : OFFLINE_REASON;
   const weakReason = capability.canStoreSecret ? null : WEAK_BIOMETRICS_REASON;
 
+  // A setting that is on can still be turned off after biometrics become unavailable.
   return {
     method,
     appLock: {

@@ -33,15 +33,12 @@ export function disableBiometricSignIn() {
   };
 }
 
-/** Resolves to `{result}` of the biometric prompt, or to the API's `{error}`. */
+/** Resolves to the result of the biometric prompt, or rejects with an `ApiError`. */
 export function enableBiometricSignIn(user, promptMessage) {
   return async (dispatch, getState, { adapters }) => {
-    const { data, error } = await dispatch(
+    const { id, credential } = await dispatch(
       createDeviceCredential.initiate(undefined, { track: false }),
-    );
-    if (error) return { error };
-
-    const { id, credential } = data;
+    ).unwrap();
     const result = await adapters.biometrics.writeSecret(CREDENTIAL_KEY, credential, promptMessage);
     if (result === "success") {
       const account = { credentialId: id, userId: user.id, email: user.email };
@@ -49,7 +46,7 @@ export function enableBiometricSignIn(user, promptMessage) {
     } else {
       dispatch(revokeDeviceCredential.initiate({ id }));
     }
-    return { result };
+    return result;
   };
 }
 

@@ -25,5 +25,5 @@ export function getPromptFailureMessage(result) {
 export function getUnavailableReason(capability) {
   if (capability.method === null) return "This phone has no fingerprint or face unlock";
   if (capability.isEnrolled) return null;
-  return `Set up ${getBiometricMethod(capability).name} in your phone’s Settings first`;
+  return `Set up ${getBiometricMethod(capability).name} in Settings first`;
 }

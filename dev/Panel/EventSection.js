@@ -31,7 +31,7 @@ export default function EventSection({ adapters, hasFakeDevice, onClose }) {
       appState.changeState("active");
     },
     presetInvalidPhoto: () => {
-      photoPicker.file = new Blob(["not an image"]);
+      Object.assign(photoPicker, { file: new Blob(["not an image"]) });
     },
   };
 

@@ -7,6 +7,18 @@ const PHONE_FRAME_CSS = `
   input:focus, textarea:focus { outline: none; }
 `;
 
+// react-native-web draws a track and a teal thumb of its own; this gives them the shape of iOS's.
+const SWITCH_CSS = `
+  div:has(> [role="switch"]) { width: 50px !important; height: 30px !important; }
+  div:has(> [role="switch"]:disabled) { opacity: 0.5; }
+  div:has(> [role="switch"]) > div:nth-child(1) { height: 100%; border-radius: 15px !important; }
+  div:has(> [role="switch"]) > div:nth-child(2) {
+    width: 26px !important; height: 26px !important; left: 2px; margin: 0 !important;
+    background: white !important;
+  }
+  div:has(> [role="switch"]:checked) > div:nth-child(2) { left: 22px; }
+`;
+
 /** Supplies what react-native-web lacks, and limits the page to a phone's width. */
 export function preparePreview() {
   // BottomSheetTextInput calls this on blur.
@@ -23,6 +35,6 @@ export function preparePreview() {
   });
 
   document.head.append(
-    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS }),
+    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS + SWITCH_CSS }),
   );
 }

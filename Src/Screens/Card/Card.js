@@ -1,20 +1,20 @@
+import { View } from "react-native";
+
 import AppText from "../../Components/AppText/AppText";
 import Button from "../../Components/Button/Button";
-import EmptyState from "../../Components/EmptyState/EmptyState";
 import Header from "../../Components/Header/Header";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
-import SkeletonList from "../../Components/SkeletonList/SkeletonList";
 import { useCard } from "../../Hooks/useCard";
 import { useCardExport } from "../../Hooks/useCardExport";
 import CardExportDialog from "../CardExportDialog/CardExportDialog";
+import { withGroup } from "../GroupScope/withGroup";
 import CardFace from "./CardFace";
+import useStyles from "./CardStyles";
 
-function CardActions({ groupId, isOffline }) {
+function CardActions({ groupId }) {
   const cardExport = useCardExport();
   const { pendingJob, exportCard } = cardExport;
-
-  if (isOffline) return <Button icon="wallet-outline" label="Wallet needs a connection" disabled />;
 
   return (
     <>
@@ -36,34 +36,27 @@ function CardActions({ groupId, isOffline }) {
   );
 }
 
-export default function Card({ navigation, route }) {
-  const { me, group, giveUrl, query } = useCard(route.params.groupId);
+function Card({ navigation, group }) {
+  const styles = useStyles();
+  const { me, giveUrl, groupsQuery } = useCard(group.id);
 
   return (
-    <Screen
-      header={<Header title="Your card" subtitle={group?.name} onBack={navigation.goBack} />}
-      footer={group && <CardActions groupId={group.id} isOffline={query.isOffline} />}
-    >
-      <QueryContent query={query} skeleton={<SkeletonList count={1} />}>
-        {() =>
-          group ? (
-            <>
-              <CardFace me={me} group={group} giveUrl={giveUrl} />
-              <AppText variant="caption" color="textSecondary" align="center">
-                Anyone in this group can scan it with their camera.
-              </AppText>
-            </>
-          ) : (
-            <EmptyState
-              icon="card-off-outline"
-              title="No card for this group"
-              message="You’re no longer a member of it."
-              actionLabel="Go back"
-              onAction={() => navigation.goBack()}
-            />
-          )
-        }
-      </QueryContent>
+    <Screen header={<Header title="Your card" subtitle={group.name} onBack={navigation.goBack} />}>
+      <QueryContent query={groupsQuery} />
+      <CardFace me={me} group={group} giveUrl={giveUrl} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        Anyone in this group can scan it with their camera.
+      </AppText>
+      {/* The actions scroll with the card: as a footer they would cover a small screen's QR code. */}
+      <View style={styles.actions}>
+        {groupsQuery.isOffline ? (
+          <Button icon="wallet-outline" label="Wallet needs a connection" disabled />
+        ) : (
+          <CardActions groupId={group.id} />
+        )}
+      </View>
     </Screen>
   );
 }
+
+export default withGroup(Card);

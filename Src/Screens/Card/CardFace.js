@@ -34,7 +34,13 @@ export default function CardFace({ me, group, giveUrl }) {
         <View style={styles.innerRing} />
         <View style={styles.titleRow}>
           <Coin size={32} />
-          <AppText variant="subheading" color={color} align="left" style={styles.groupName}>
+          <AppText
+            variant="subheading"
+            color={color}
+            align="left"
+            numberOfLines={2}
+            style={styles.groupName}
+          >
             {group.name}
           </AppText>
           <View style={[styles.tier, { borderColor: color }]}>
@@ -43,14 +49,23 @@ export default function CardFace({ me, group, giveUrl }) {
             </AppText>
           </View>
         </View>
-        <AppText variant="heading" weight="bold" color={color} align="left" style={styles.name}>
+        <AppText
+          variant="heading"
+          weight="bold"
+          color={color}
+          align="left"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          style={styles.name}
+        >
           {me.displayName}
         </AppText>
         <View style={styles.balances}>
           <Balance label="To give" amount={group.givingBalance} color={color} />
           <Balance label="Received" amount={group.receivedBalance} color={color} />
         </View>
-        <QrCode value={giveUrl} label={`QR code to thank ${me.displayName}`} size={168} />
+        <QrCode value={giveUrl} label={`QR code to thank ${me.displayName}`} />
         <AppText weight="medium" color={color} align="center">
           Scan to thank {getFirstName(me.displayName)}
         </AppText>

@@ -33,6 +33,7 @@ export default createThemedStyles(({ colors, radii, shadows, spacing }) => {
       borderRadius: radii.pill,
     },
     name: { fontSize: 24, lineHeight: 32 },
+    actions: { gap: spacing.sm, marginTop: "auto" },
     balances: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg },
     balance: { flexGrow: 1, minWidth: "40%" },
   };

@@ -85,7 +85,7 @@ export default function DeleteAccount({ navigation }) {
           <AppText role="heading" variant="heading">
             This can’t be undone
           </AppText>
-          <AppText color="textSecondary">You can sign up again later, as someone new.</AppText>
+          <AppText color="textSecondary">You can sign up again as someone new.</AppText>
         </View>
       </View>
       <ItemList title="What goes" items={ERASED_ITEMS} />

@@ -1,12 +1,12 @@
 import TextField from "../../Components/TextField/TextField";
-import { countCodePoints, normalizeText } from "../../Utils/text";
+import { formatLengthCounter } from "../../Utils/text";
 import { LIMITS } from "../../Utils/validation";
 
 const COUNTER_THRESHOLD = 30;
 
 /** `form` is the result of `useDisplayNameForm`. */
 export default function DisplayNameField({ form, ...fieldProps }) {
-  const length = countCodePoints(normalizeText(form.displayName));
+  const hasCounter = form.displayName.length >= COUNTER_THRESHOLD;
 
   return (
     <TextField
@@ -14,7 +14,7 @@ export default function DisplayNameField({ form, ...fieldProps }) {
       placeholder="First and last name"
       value={form.displayName}
       error={form.errorMessage}
-      counter={length >= COUNTER_THRESHOLD ? `${length} / ${LIMITS.displayName.max}` : undefined}
+      counter={hasCounter && formatLengthCounter(form.displayName, LIMITS.displayName.max)}
       onChangeText={form.changeDisplayName}
       onSubmitEditing={form.submitForm}
       autoComplete="name"

@@ -1,5 +1,4 @@
-import { usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
 import Button from "../../Components/Button/Button";
 import Dialog from "../../Components/Dialog/Dialog";
@@ -8,6 +7,7 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useToast } from "../../Components/Toast/Toast";
+import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useDisplayNameForm } from "../../Hooks/useDisplayNameForm";
 import { useIsOnline } from "../../Hooks/useIsOnline";
 import { useMe } from "../../Hooks/useMe";
@@ -21,9 +21,7 @@ export default function EditProfile({ navigation }) {
   const isOnline = useIsOnline();
   const { showToast } = useToast();
   const form = useDisplayNameForm();
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(form.hasUnsavedChange, ({ data }) => setBlockedAction(data.action));
+  const discardDialogProps = useDiscardGuard(form.hasUnsavedChange);
 
   useEffect(() => {
     if (!form.isSaved) return;
@@ -35,12 +33,16 @@ export default function EditProfile({ navigation }) {
     <Screen
       header={<Header title="Edit profile" onBack={navigation.goBack} />}
       footer={
-        <Button
-          label={isOnline ? (form.hasUnsavedChange ? "Save name" : "Done") : "Needs a connection"}
-          disabled={!isOnline}
-          loading={form.isSubmitting}
-          onPress={form.hasUnsavedChange ? form.submitForm : () => navigation.goBack()}
-        />
+        form.hasUnsavedChange ? (
+          <Button
+            label={isOnline ? "Save name" : "Needs a connection"}
+            disabled={!isOnline}
+            loading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        ) : (
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        )
       }
       contentStyle={styles.content}
     >
@@ -54,15 +56,10 @@ export default function EditProfile({ navigation }) {
         />
       </RowGroup>
       <Dialog
-        visible={blockedAction !== null}
-        icon="pencil-off-outline"
+        {...discardDialogProps}
         title="Discard your new name?"
         message={`You’ll still be called ${me.displayName}.`}
-        confirmLabel="Discard"
         cancelLabel="Keep editing"
-        destructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import useStyles from "./EditProfileStyles";
 export default function PhotoEditor({ me, isOnline }) {
   const styles = useStyles();
   const { isUploading, isRemoving, failure, choosePhoto, removePhoto } = useProfilePhoto();
+  const chooseLabel = me.photoUrl ? "Change photo" : "Add a photo";
 
   return (
     <Card style={styles.photoCard}>
@@ -19,7 +20,7 @@ export default function PhotoEditor({ me, isOnline }) {
           variant="outline"
           size="medium"
           icon="image-outline"
-          label={me.photoUrl ? "Change photo" : "Add a photo"}
+          label={isOnline ? chooseLabel : "Needs a connection"}
           loading={isUploading}
           disabled={!isOnline || isRemoving}
           onPress={choosePhoto}

@@ -1,30 +1,27 @@
 import { createThemedStyles } from "../../Theme/theme";
 
 const FRAME_SIZE = 240;
-// The mask is a border around the frame, wide enough to reach every edge of the screen.
-const MASK_WIDTH = 800;
 
 export default createThemedStyles(({ colors, radii, spacing }) => ({
-  screen: { flex: 1, overflow: "hidden", backgroundColor: colors.navy },
-  frameArea: { flex: 1, alignItems: "center", justifyContent: "center" },
-  frame: { width: FRAME_SIZE, height: FRAME_SIZE },
-  mask: {
-    position: "absolute",
-    inset: -MASK_WIDTH,
-    borderWidth: MASK_WIDTH,
-    borderColor: colors.scrim,
-    borderRadius: MASK_WIDTH + radii.sheet,
-    pointerEvents: "none",
-  },
-  cornerLayer: { position: "absolute", inset: -2 },
+  screen: { flex: 1, backgroundColor: colors.navy },
+  mask: { flexGrow: 1, backgroundColor: colors.scrim },
+  frameRow: { zIndex: 1, flexDirection: "row", flexShrink: 1, height: FRAME_SIZE },
+  frame: { zIndex: 1, width: FRAME_SIZE },
+  cornerLayer: { position: "absolute", inset: -4 },
   corner: {
-    width: 52,
-    height: 52,
-    borderTopWidth: 4,
-    borderLeftWidth: 4,
+    width: 48,
+    height: 48,
+    borderTopWidth: 5,
+    borderLeftWidth: 5,
     borderColor: colors.onNavyGold,
-    borderTopLeftRadius: radii.sheet + 2,
+    borderTopLeftRadius: radii.control,
   },
-  controls: { minHeight: 156, justifyContent: "flex-end", gap: spacing.xl, padding: spacing.xl },
+  controls: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    gap: spacing.lg,
+    minHeight: 168,
+    padding: spacing.xl,
+  },
   torchButton: { alignSelf: "center", minWidth: 190 },
 }));

@@ -7,7 +7,12 @@ import Button from "../../Components/Button/Button";
 import Notice from "../../Components/Notice/Notice";
 import useStyles from "./ScanStyles";
 
-const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"];
+const CORNER_TRANSFORMS = [
+  [{ scaleX: 1 }, { scaleY: 1 }],
+  [{ scaleX: -1 }, { scaleY: 1 }],
+  [{ scaleX: 1 }, { scaleY: -1 }],
+  [{ scaleX: -1 }, { scaleY: -1 }],
+];
 
 export default function Viewfinder({ header, scanner }) {
   const styles = useStyles();
@@ -20,33 +25,36 @@ export default function Viewfinder({ header, scanner }) {
       {isCameraActive && (
         <Scanner isTorchOn={isTorchOn} onScan={handleScan} onError={handleCameraError} />
       )}
-      {header}
-      <View style={styles.frameArea}>
+      <View style={styles.mask}>{header}</View>
+      <View style={styles.frameRow}>
+        <View style={styles.mask} />
         <View style={styles.frame}>
-          <View style={styles.mask} />
-          {CORNER_ROTATIONS.map((rotate) => (
-            <View key={rotate} style={[styles.cornerLayer, { transform: [{ rotate }] }]}>
+          {CORNER_TRANSFORMS.map((transform, index) => (
+            <View key={index} style={[styles.cornerLayer, { transform }]}>
               <View style={styles.corner} />
             </View>
           ))}
         </View>
+        <View style={styles.mask} />
       </View>
-      <View style={[styles.controls, { marginBottom: insets.bottom }]}>
-        {hasSeenForeignCode ? (
-          <Notice message="That isn’t a Nods code. Try a card or an invite." />
-        ) : (
-          <AppText variant="bodyLarge" weight="medium" color="onNavy" align="center">
-            Point the camera at a Nods QR code
-          </AppText>
-        )}
-        <Button
-          variant={isTorchOn ? "gold" : "onNavy"}
-          size="medium"
-          icon={isTorchOn ? "flashlight-off" : "flashlight"}
-          label={isTorchOn ? "Turn torch off" : "Turn torch on"}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-          style={styles.torchButton}
-        />
+      <View style={[styles.mask, { paddingBottom: insets.bottom }]}>
+        <View style={styles.controls}>
+          {hasSeenForeignCode ? (
+            <Notice message="That isn’t a Nods code. Try a card or an invite." />
+          ) : (
+            <AppText variant="bodyLarge" weight="medium" color="onNavy" align="center">
+              Point the camera at a Nods QR code
+            </AppText>
+          )}
+          <Button
+            variant={isTorchOn ? "gold" : "onNavy"}
+            size="medium"
+            icon={isTorchOn ? "flashlight-off" : "flashlight"}
+            label={isTorchOn ? "Turn torch off" : "Turn torch on"}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+            style={styles.torchButton}
+          />
+        </View>
       </View>
     </View>
   );

@@ -2,18 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import Button from "../../Components/Button/Button";
-import Chip from "../../Components/Chip/Chip";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useCardExport } from "../../Hooks/useCardExport";
 import { useInviteSheet } from "../../Hooks/useInviteSheet";
-import { formatAmount } from "../../Utils/amounts";
 import CardExportDialog from "../CardExportDialog/CardExportDialog";
+import CardRow from "./CardRow";
 
 const COLLAPSED_CARD_COUNT = 4;
 
-export default function CardSection({ groups }) {
+export default function CardSection({ groups, tier }) {
   const navigation = useNavigation();
   const { openInviteSheet } = useInviteSheet();
   const cardExport = useCardExport();
@@ -32,22 +31,13 @@ export default function CardSection({ groups }) {
             onPress={() => navigation.navigate("CreateGroup")}
           />
         )}
-        {visibleGroups.map(({ id: groupId, name, givingBalance, receivedBalance }) => (
-          <SettingsRow
-            key={groupId}
-            label={name}
-            description={`${formatAmount(givingBalance)} to give · ${formatAmount(receivedBalance)} received`}
-            chevron={false}
-            onPress={() => navigation.navigate("Card", { groupId })}
-            trailing={
-              <Chip
-                accent
-                icon="wallet-outline"
-                label={cardExport.pendingJob?.groupId === groupId ? "Adding…" : "Add to Wallet"}
-                aria-label={`Add to Wallet: ${name}`}
-                onPress={() => cardExport.exportCard({ groupId, format: "pass" })}
-              />
-            }
+        {visibleGroups.map((group) => (
+          <CardRow
+            key={group.id}
+            group={group}
+            tier={tier}
+            isAdding={cardExport.pendingJob?.groupId === group.id}
+            onAddToWallet={() => cardExport.exportCard({ groupId: group.id, format: "pass" })}
           />
         ))}
         {visibleGroups.length < groups.length && (

@@ -8,14 +8,13 @@ import { useSecuritySettings } from "../../Hooks/useSecuritySettings";
 
 const LABELS_BY_PUSH_PERMISSION = { granted: "On", denied: "Off", undetermined: "Off" };
 
-function SwitchRow({ setting: { value, changeValue, disabledReason }, description, ...rowProps }) {
+function SwitchRow({ setting: { disabledReason, ...switchProps }, description, ...rowProps }) {
   return (
     <SettingsRow
+      {...rowProps}
+      {...switchProps}
       description={disabledReason ?? description}
       disabled={disabledReason !== null}
-      switchValue={value}
-      onSwitchChange={changeValue}
-      {...rowProps}
     />
   );
 }

@@ -40,7 +40,7 @@ export default function You({ navigation }) {
       contentStyle={styles.content}
     >
       <QueryContent query={groupsQuery} skeleton={<SkeletonList variant="row" count={2} />}>
-        {({ items }) => <CardSection groups={items} />}
+        {({ items }) => <CardSection groups={items} tier={me.tier} />}
       </QueryContent>
       <SettingsSection />
       <AccountSection />

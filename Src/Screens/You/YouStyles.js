@@ -12,5 +12,15 @@ export default createThemedStyles(({ colors, radii, spacing }) => ({
     overflow: "hidden",
   },
   statusFigures: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
+  cardThumbnail: {
+    width: 36,
+    height: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.navyBorder,
+    borderRadius: radii.badge,
+    overflow: "hidden",
+  },
   statusCaption: { marginTop: spacing.xs },
 }));

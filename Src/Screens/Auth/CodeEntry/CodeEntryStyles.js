@@ -17,8 +17,8 @@ export default createThemedStyles(({ colors, radii, spacing, touchTarget }) => (
   activeCell: { borderWidth: 2, borderColor: colors.primary },
   errorCell: { borderColor: colors.error },
   caret: { position: "absolute", width: 2, height: 26, backgroundColor: colors.primary },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent" },
+  // iOS sends no touches below an opacity of 0.01. The tiny font keeps every tap after the text.
+  input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent", fontSize: 1 },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",
