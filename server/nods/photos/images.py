@@ -68,8 +68,8 @@ def decode_square_image(upload: BinaryIO) -> Image.Image:
             raise TooManyPixelsError
         # A JPEG is decoded at down to 1/8 scale, which saves most of the time and memory.
         original.draft(None, PHOTO_SIZE)
-        ImageOps.exif_transpose(original, in_place=True)
         square = ImageOps.fit(convert_to_8_bit_color(original), PHOTO_SIZE).convert("RGBA")
+        ImageOps.exif_transpose(square, in_place=True)
         return convert_to_srgb(square, original.info.get("icc_profile"))
 
 

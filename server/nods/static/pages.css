@@ -117,6 +117,7 @@ li + li {
 .header p {
   margin: 8px 0 0;
   color: var(--header-secondary-text);
+  text-wrap: balance;
 }
 
 .header-content,
@@ -294,7 +295,7 @@ main {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
   gap: 12px;
-  margin-top: 12px;
+  margin: 12px 0 16px;
 }
 
 label {
@@ -316,8 +317,14 @@ input {
   font: inherit;
 }
 
+input:focus-visible {
+  outline-width: 2px;
+  outline-offset: -1px;
+}
+
 input[aria-invalid] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 
 .card .error {

@@ -82,7 +82,7 @@ def test_file_name_and_content_type_are_ignored(ann):
     assert_top_and_bottom_colors(photo, RED, BLUE)
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "TIFF"])
 @pytest.mark.parametrize(
     ("orientation", "stored_rotation"),
     [
