@@ -3,23 +3,18 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from dev.fakes import extract_code
+from nods.accounts import departures
+from nods.users.service import lock_users
+from tests.actions import (
+    accept_invite,
+    create_invite,
+    create_request,
+    get_request,
+    leave_group,
+    preview_invite,
+)
+from tests.auth.sign_in_steps import sign_in
 from tests.helpers import assert_error, get_json, run_concurrently
-
-
-def create_request(asker, group_id, payer, reason="Lent you a charger"):
-    body = {"groupId": group_id, "toUserId": payer.id, "amount": 5, "reason": reason}
-    return get_json(asker.post("/requests", json=body))
-
-
-def create_invite(inviter, group_id, **fields):
-    return get_json(inviter.post("/invites", json={"groupId": group_id} | fields))
-
-
-def sign_in_by_code(api, email):
-    challenge = get_json(api.client.post("/auth/code", json={"email": email}))
-    body = {"challengeId": challenge["challengeId"], "code": extract_code(api.mailer.sent[-1])}
-    return get_json(api.client.post("/auth/verify", json=body))
 
 
 def list_tables_containing(api, text):
@@ -42,14 +37,14 @@ def get_roles(member, group_id):
 
 def test_no_table_keeps_the_email_or_the_name(api, ann, bo, group_id):
     user = api.create_user("Quillon Vasquez", email="quillon@example.com")
-    sign_in_by_code(api, user.email)
+    sign_in(api, user.email)
     create_invite(ann, group_id, email="Quillon@Example.com")
     create_invite(bo, api.create_group(bo), email=user.email)
     api.add_member(group_id, user)
     api.create_group(user, name="Quillon’s flat")
     get_json(ann.give(group_id, user, reason="Thanks, Quillon Vasquez"))
-    create_request(user, group_id, ann, "Quillon needs Nods")
-    create_request(bo, group_id, user, "Pay up, Quillon")
+    create_request(user, group_id, ann, reason="Quillon needs Nods")
+    create_request(bo, group_id, user, reason="Pay up, Quillon")
     for reporter, target in ((user, bo), (bo, user)):
         body = {"groupId": group_id, "targetType": "member", "targetId": target.id}
         get_json(reporter.post("/reports", json=body | {"comment": "Quillon was there"}))
@@ -72,7 +67,7 @@ def test_personal_rows_are_deleted(api, ann, bo, cy, group_id):
     photo = BytesIO()
     Image.new("RGB", (8, 8)).save(photo, "PNG")
     gift_id = get_json(ann.give(group_id, bo))["gift"]["id"]
-    sign_in_by_code(api, bo.email)
+    sign_in(api, bo.email)
     bo.put("/me/photo", files={"file": photo})
     bo.post(f"/gifts/{gift_id}/reactions", json={"emoji": "👏", "hasReacted": True})
     bo.post("/auth/device-credentials")
@@ -118,17 +113,17 @@ def test_open_requests_are_cancelled(ann, bo, group_id):
 
     bo.delete("/me")
 
-    states = [get_json(ann.get(f"/requests/{request['id']}"))["state"] for request in requests]
+    states = [get_request(ann, request)["state"] for request in requests]
     assert states == ["cancelled", "cancelled"]
 
 
 def test_pending_invite_is_cancelled_even_in_a_former_group(api, bo, group_id):
     invite = create_invite(bo, group_id)
-    bo.delete(f"/groups/{group_id}/members/{bo.id}")
+    leave_group(bo, group_id)
 
     bo.delete("/me")
 
-    assert get_json(api.client.get(f"/invites/{invite['token']}"))["state"] == "cancelled"
+    assert preview_invite(api, invite)["state"] == "cancelled"
 
 
 def test_longest_standing_member_succeeds_the_last_admin(api, ann, bo, cy):
@@ -163,7 +158,7 @@ def test_group_left_empty_is_deleted(api, ann):
 def test_email_signs_up_again_as_a_new_user(api, bo, group_id):
     bo.delete("/me")
 
-    user = sign_in_by_code(api, bo.email)["user"]
+    user = sign_in(api, bo.email)["user"]
 
     assert user["id"] != bo.id
     assert user["needsDisplayName"] is True
@@ -185,7 +180,7 @@ def test_concurrent_join_and_gift_leave_no_membership(api, ann, bo, group_id, re
 
     responses = run_concurrently(
         lambda: bo.delete("/me"),
-        lambda: bo.post(f"/invites/{invite['token']}/accept"),
+        lambda: accept_invite(bo, invite),
         lambda: ann.give(group_id, bo),
     )
 
@@ -193,3 +188,17 @@ def test_concurrent_join_and_gift_leave_no_membership(api, ann, bo, group_id, re
     assert all(response.status_code < 500 for response in responses)
     states = api.run_sql("SELECT DISTINCT state FROM memberships WHERE user_id = %s", bo.id)
     assert states == [{"state": "left"}]
+
+
+def test_group_joined_just_before_the_user_lock_is_also_left(api, ann, bo, group_id, monkeypatch):
+    late_group_id = api.create_group(ann, bo)
+    api.update_membership(late_group_id, ann, state="left")
+
+    async def rejoin_then_lock_users(session, *, user_ids):
+        api.update_membership(late_group_id, ann, state="active")
+        return await lock_users(session, user_ids=user_ids)
+
+    monkeypatch.setattr(departures, "lock_users", rejoin_then_lock_users)
+
+    assert ann.delete("/me").status_code == 204
+    assert get_roles(bo, late_group_id) == {"Bo Chen": "admin"}

@@ -2,7 +2,8 @@ import re
 
 from dev.fakes import extract_code
 from nods.auth.challenges import MAX_ATTEMPTS_PER_CODE
-from tests.helpers import assert_error, get_json
+from tests.auth.sign_in_steps import start_challenge
+from tests.helpers import assert_error
 
 
 def request_deletion_code(api, email):
@@ -47,8 +48,8 @@ def test_wrong_attempts_are_counted(api, ann):
 
 
 def test_sign_in_code_does_not_delete(api, ann):
-    challenge = get_json(api.client.post("/auth/code", json={"email": ann.email}))
-    form = {"challengeId": challenge["challengeId"], "code": extract_code(api.mailer.sent[-1])}
+    challenge = start_challenge(api, ann.email)
+    form = {"challengeId": challenge.id, "code": challenge.code}
 
     assert confirm_deletion(api, form).status_code == 422
     assert ann.get("/me").status_code == 200

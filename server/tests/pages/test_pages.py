@@ -3,14 +3,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.helpers import get_json
+from tests.actions import create_invite, preview_invite
 
 PUBLIC_PATHS = ["/", "/help", "/terms", "/privacy", "/delete-account", f"/give/{uuid4()}/{uuid4()}"]
 PUBLIC_PATH_IDS = [path.split("/")[1] or "home" for path in PUBLIC_PATHS]
-
-
-def create_invite(inviter, group_id):
-    return get_json(inviter.post("/invites", json={"groupId": group_id}))
 
 
 def test_pending_invite_page_shows_the_group_and_opens_the_app(api, ann, group_id):
@@ -29,7 +25,7 @@ def test_link_previews_leave_the_invite_pending(api, ann, group_id):
     responses = [api.client.request(method, invite["url"]) for method in ("HEAD", "GET", "GET")]
 
     assert [response.status_code for response in responses] == [200, 200, 200]
-    assert get_json(api.client.get(f"/invites/{invite['token']}"))["state"] == "pending"
+    assert preview_invite(api, invite)["state"] == "pending"
 
 
 def test_invite_page_escapes_names(api):

@@ -2,6 +2,7 @@ import pytest
 
 from nods.reports.operator_mail import RETRY_INTERVAL, mail_due_reports
 from nods.reports.service import MAX_REPORTS_PER_DAY
+from tests.actions import create_request, leave_group
 from tests.helpers import assert_error, get_json, run_concurrently
 
 
@@ -12,8 +13,7 @@ def gift_id(bo, cy, group_id):
 
 @pytest.fixture
 def request_id(bo, cy, group_id):
-    body = {"groupId": group_id, "toUserId": cy.id, "amount": 5, "reason": "Pay or else"}
-    return get_json(bo.post("/requests", json=body))["id"]
+    return create_request(bo, group_id, cy, reason="Pay or else")["id"]
 
 
 @pytest.fixture
@@ -166,7 +166,7 @@ def test_removing_a_member_who_has_left_resolves_the_report(
     bo, cy, group_id, send_report, resolve_report
 ):
     member_report = send_report(cy, "member", bo.id)
-    bo.delete(f"/groups/{group_id}/members/{bo.id}")
+    leave_group(bo, group_id)
 
     assert get_json(resolve_report(member_report, "remove_member"))["state"] == "resolved"
 

@@ -1,6 +1,7 @@
 import pytest
 
 from nods.wallet.service import MAX_REGISTRATIONS_PER_PASS
+from tests.actions import delete_group, leave_group
 from tests.helpers import assert_error, get_json
 from tests.wallet.helpers import download_pass, read_field_values, read_pass_json
 
@@ -117,7 +118,7 @@ def test_if_modified_since_hides_no_change_in_the_same_second(ann, bo, group_id,
 
 
 def test_leaving_voids_the_pass_and_removes_the_group_data(bo, group_id, wallet, update_tag):
-    bo.delete(f"/groups/{group_id}/members/{bo.id}")
+    leave_group(bo, group_id)
 
     pass_json = read_pass_json(wallet.fetch_pass())
 
@@ -128,7 +129,7 @@ def test_leaving_voids_the_pass_and_removes_the_group_data(bo, group_id, wallet,
 
 
 def test_group_deletion_voids_the_pass(ann, group_id, wallet):
-    ann.delete(f"/groups/{group_id}", params={"confirmName": "Harbour Café"})
+    delete_group(ann, group_id)
 
     assert read_pass_json(wallet.fetch_pass())["voided"] is True
 
@@ -143,7 +144,7 @@ def test_account_deletion_voids_the_pass_and_deletes_its_registrations(api, bo, 
 
 
 def test_rejoining_reactivates_the_pass(api, bo, group_id, wallet):
-    bo.delete(f"/groups/{group_id}/members/{bo.id}")
+    leave_group(bo, group_id)
 
     api.add_member(group_id, bo)
 

@@ -9,14 +9,10 @@
 {% endblock %}
 
 {% block content %}
-<section class="card">
-  <h2>Don’t have the app yet?</h2>
-  <ol class="steps">
-    <li>Install Nods on your phone.</li>
-    <li>Ask the card’s holder for an invite to their group.</li>
-    <li>Once you’ve joined, scan the card again.</li>
-  </ol>
-  {% include "store_links.html" %}
-</section>
+{% set steps_after_install = [
+  "Ask the card’s holder for an invite to their group.",
+  "Once you’ve joined, scan the card again.",
+] %}
+{% include "install_card.html" %}
 {% include "about_card.html" %}
 {% endblock %}

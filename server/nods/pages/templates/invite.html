@@ -10,14 +10,10 @@
 {% endblock %}
 
 {% block content %}
-<section class="card">
-  <h2>Don’t have the app yet?</h2>
-  <ol class="steps">
-    <li>Install Nods on your phone.</li>
-    <li>Tap your invite link again, or paste it into the app under “I have an invite link”.</li>
-    <li>Sign in with your email, and you’re in.</li>
-  </ol>
-  {% include "store_links.html" %}
-</section>
+{% set steps_after_install = [
+  "Tap your invite link again, or paste it into the app under “I have an invite link”.",
+  "Sign in with your email, and you’re in.",
+] %}
+{% include "install_card.html" %}
 {% include "about_card.html" %}
 {% endblock %}
