@@ -20,7 +20,7 @@ export function usePendingSubmission() {
  * Sends a gift at most once. `unconfirmedSubmission` is one whose outcome is unknown: it is looked
  * up automatically, but only `retry` sends it again. `activity` names the action in progress.
  */
-export function useGiftSubmission() {
+export function useGiftSubmission({ isEnabled }) {
   const dispatch = useDispatch();
   const viewerId = useMe()?.id;
   const pendingSubmission = usePendingSubmission();
@@ -30,7 +30,7 @@ export function useGiftSubmission() {
   const [receipt, setReceipt] = useState(null);
   // State alone would let through the taps that arrive before the next render.
   const isLockedRef = useRef(false);
-  const unconfirmedSubmission = activity === "submit" ? null : pendingSubmission;
+  const unconfirmedSubmission = isEnabled && activity !== "submit" ? pendingSubmission : null;
 
   useEffect(() => {
     if (!unconfirmedSubmission) return;

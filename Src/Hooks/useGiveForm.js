@@ -58,7 +58,7 @@ export function useGiveForm({ group, request, toUserId, initialMode = "gift" }) 
     allowsSeveral: mode === "gift",
   });
   const { data: tags } = useGetTagsQuery(groupId, { refetchOnMountOrArgChange: true });
-  const submission = useGiftSubmission();
+  const submission = useGiftSubmission({ isEnabled: mode !== "request" });
   const [createRequest, requestResult] = useCreateRequestMutation();
 
   const recipients = request ? [request.fromUser] : picker.selected;

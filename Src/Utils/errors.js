@@ -1,14 +1,9 @@
-const MESSAGES_BY_CODE = {
-  timeout: "That took too long. Check your connection and try again.",
-  network_error: "Nods can’t be reached. Check your connection and try again.",
-};
-
 /** True when the request got no response, so a write may or may not have been committed. */
 export function isUnanswered(error) {
-  return error?.code in MESSAGES_BY_CODE;
+  return error?.status === null;
 }
 
+/** Only an ApiError, which has a `status`, carries a message that is written for users. */
 export function getErrorMessage(error) {
-  if (isUnanswered(error)) return MESSAGES_BY_CODE[error.code];
-  return error?.status && error.message ? error.message : "Something went wrong. Please try again.";
+  return error?.status === undefined ? "Something went wrong. Please try again." : error.message;
 }

@@ -93,7 +93,7 @@ test("groups and feed while loading and after a failure", async ({ api, openApp 
 test("feed", async ({ api, openApp }) => {
   const {
     group,
-    members: [ann, bo],
+    members: [ann, bo, priya],
   } = await createCafe(api);
   const page = await openApp(ann);
   await openFeed(page);
@@ -105,7 +105,7 @@ test("feed", async ({ api, openApp }) => {
   await expect(page.getByText("140N to give")).toBeVisible();
   await api.callAs(bo, "POST /gifts", {
     groupId: group.id,
-    toUserId: ann.id,
+    toUserId: priya.id,
     amount: 5,
     reason: "Made the tea",
   });

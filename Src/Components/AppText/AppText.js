@@ -19,7 +19,7 @@ export default function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: useColor(color) },
+        { color: useColor(color), maxWidth: "100%" },
         weight && { fontFamily: fonts[weight] },
         align && { textAlign: align },
         style,

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Avatar from "../Avatar/Avatar";
 
-const OVERLAP_RATIO = 0.16;
+const OVERLAP_RATIO = 0.12;
 
 export default function AvatarStack({ people, size = 36, ringColor, style }) {
   return (

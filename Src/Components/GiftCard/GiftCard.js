@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 
+import { useIsNarrow } from "../../Theme/useIsNarrow";
 import { formatAmount } from "../../Utils/amounts";
 import { formatRelativeTime } from "../../Utils/dates";
 import { canAddGift } from "../../Utils/gifts";
@@ -30,6 +31,7 @@ function GiftCard({
   style,
 }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const naming = { viewerId, sharedFirstNames };
   const [giverName, recipientName] = [gift.fromUser, gift.toUser].map((person) =>
     getShortName(person, naming),
@@ -43,7 +45,7 @@ function GiftCard({
         onPress={() => onOpen(gift)}
         style={styles.summary}
       >
-        <AvatarStack people={[gift.fromUser, gift.toUser]} size={38} />
+        <AvatarStack people={isNarrow ? [gift.toUser] : [gift.fromUser, gift.toUser]} size={38} />
         <View style={styles.titles}>
           <GiftDirection gift={gift} wrap {...naming} />
           <View style={styles.details}>

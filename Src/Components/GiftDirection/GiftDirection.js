@@ -16,15 +16,20 @@ export default function GiftDirection({
   style,
 }) {
   const styles = useStyles();
-  const renderName = (person) => (
-    <AppText variant="label" color={color} numberOfLines={1} style={[styles.name, textStyle]}>
+  const renderName = (person, nameStyle) => (
+    <AppText
+      variant="label"
+      color={color}
+      numberOfLines={wrap ? 3 : 1}
+      style={[styles.name, nameStyle, textStyle]}
+    >
       {getShortName(person, { viewerId, sharedFirstNames })}
     </AppText>
   );
 
   return (
     <View style={[styles.row, wrap && styles.wrappingRow, style]}>
-      {renderName(gift.fromUser)}
+      {renderName(gift.fromUser, !wrap && styles.singleLineGiver)}
       <View style={styles.recipient}>
         <Icon name="arrow-right" size={14} color="textSecondary" />
         {renderName(gift.toUser)}

@@ -5,4 +5,5 @@ export default createThemedStyles(({ spacing }) => ({
   wrappingRow: { flexWrap: "wrap" },
   recipient: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.xs },
   name: { flexShrink: 1 },
+  singleLineGiver: { flexShrink: 0, maxWidth: 84 },
 }));

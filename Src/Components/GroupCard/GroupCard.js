@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native";
 
+import { useIsNarrow } from "../../Theme/useIsNarrow";
 import { formatAmount } from "../../Utils/amounts";
 import { getCollapsedReasonLabel } from "../../Utils/gifts";
 import { formatCount } from "../../Utils/text";
@@ -51,6 +52,7 @@ function LatestGift({ group, viewer }) {
 
 export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, onInvite, style }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const memberCountText = formatCount(group.memberCount, "member");
 
   return (
@@ -69,7 +71,10 @@ export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, on
               {memberCountText}
             </AppText>
           </View>
-          <AvatarStack people={group.memberPreviews} size={34} />
+          <AvatarStack
+            people={isNarrow ? group.memberPreviews.slice(0, 2) : group.memberPreviews}
+            size={34}
+          />
           <Icon name="chevron-right" color="textSecondary" />
         </SpringPressable>
         <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={styles.body}>

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../../Theme/theme";
+import { useIsNarrow } from "../../Theme/useIsNarrow";
 import AppText from "../AppText/AppText";
 import Gradient from "../Gradient/Gradient";
 import IconButton from "../IconButton/IconButton";
@@ -20,6 +21,7 @@ export default function Header({
 }) {
   const styles = useStyles();
   const { spacing } = useTheme();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
 
   return (
@@ -32,7 +34,7 @@ export default function Header({
           style,
         ]}
       >
-        <View style={styles.titleRow}>
+        <View style={[styles.titleRow, isNarrow && styles.narrowTitleRow]}>
           {onBack && (
             <IconButton icon="arrow-left" label="Back" variant="onNavy" onPress={onBack} />
           )}
@@ -46,7 +48,7 @@ export default function Header({
               align="left"
               numberOfLines={1}
               maxFontSizeMultiplier={1.4}
-              style={styles.title}
+              style={isNarrow ? styles.narrowTitle : styles.title}
             >
               {title}
             </AppText>
@@ -62,7 +64,9 @@ export default function Header({
               </AppText>
             ) : null}
           </View>
-          {actions && <View style={styles.actions}>{actions}</View>}
+          {actions && (
+            <View style={[styles.actions, isNarrow && styles.narrowActions]}>{actions}</View>
+          )}
         </View>
         {children}
       </Gradient>

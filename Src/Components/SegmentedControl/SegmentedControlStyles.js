@@ -1,11 +1,11 @@
 import { createThemedStyles } from "../../Theme/theme";
 
-export default createThemedStyles(({ colors, radii, shadows, spacing, touchTarget }) => ({
+export default createThemedStyles(({ colors, isDark, radii, shadows, spacing, touchTarget }) => ({
   track: {
     flexDirection: "row",
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
-    backgroundColor: colors.primaryTint,
+    backgroundColor: isDark ? colors.card : colors.primaryTint,
   },
   navyTrack: { backgroundColor: colors.navyOverlay },
   segment: { flex: 1, minHeight: touchTarget, paddingVertical: spacing.xs },
@@ -15,6 +15,9 @@ export default createThemedStyles(({ colors, radii, shadows, spacing, touchTarge
     paddingHorizontal: spacing.xs,
     borderRadius: radii.badge,
   },
-  selectedThumb: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selectedThumb: {
+    backgroundColor: isDark ? colors.neutralTint : colors.card,
+    boxShadow: shadows.card,
+  },
   selectedNavyThumb: { backgroundColor: colors.white },
 }));

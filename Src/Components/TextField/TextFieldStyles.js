@@ -27,9 +27,9 @@ export default createThemedStyles(({ colors, fonts, radii, spacing, typography }
   },
   singleLineInput: { flex: 1, minWidth: 0, minHeight: 52, paddingVertical: 0 },
   multilineInput: {
-    minHeight: 88,
-    paddingTop: spacing.md,
-    paddingBottom: 0,
+    minHeight: 76,
+    marginTop: spacing.md,
+    paddingVertical: 0,
     textAlignVertical: "top",
   },
 }));

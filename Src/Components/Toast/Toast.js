@@ -8,6 +8,7 @@ import { TONES } from "../../Theme/tones";
 import { useAnnouncement } from "../../Utils/useAnnouncement";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
+import IconButton from "../IconButton/IconButton";
 import useStyles from "./ToastStyles";
 
 const TOAST_DURATION_MS = 4500;
@@ -16,7 +17,7 @@ const SLIDE_IN = FadeInUp.duration(220);
 const ToastContext = createContext(null);
 
 /** A toast with no `onPress` lets touches through to the header beneath it. */
-function Toast({ message, title, tone = "success", onPress, onDismiss }) {
+function Toast({ message, title, icon, tone = "success", onPress, onDismiss }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -33,24 +34,34 @@ function Toast({ message, title, tone = "success", onPress, onDismiss }) {
       entering={SLIDE_IN}
       style={[styles.position, { top: insets.top + spacing.sm }, !onPress && styles.passThrough]}
     >
-      <Container
-        accessible
-        {...(onPress ? { role: "button", onPress: handlePress } : { role: "status" })}
-        style={styles.toast}
-      >
-        <Icon name={TONES[tone].icon} color={TONES[tone].foreground} />
-        <View style={styles.texts}>
-          {title ? (
-            <AppText variant="label" numberOfLines={2}>
-              {title}
+      <View style={styles.toast}>
+        <Container
+          accessible
+          {...(onPress ? { role: "button", onPress: handlePress } : { role: "status" })}
+          style={styles.content}
+        >
+          <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].foreground} />
+          <View style={styles.texts}>
+            {title ? (
+              <AppText variant="label" numberOfLines={2}>
+                {title}
+              </AppText>
+            ) : null}
+            <AppText weight={title ? "regular" : "medium"} numberOfLines={4}>
+              {message}
             </AppText>
-          ) : null}
-          <AppText weight={title ? "regular" : "medium"} numberOfLines={4}>
-            {message}
-          </AppText>
-        </View>
-        {onPress && <Icon name="chevron-right" color="textSecondary" />}
-      </Container>
+          </View>
+        </Container>
+        {onPress && (
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            variant="plain"
+            onPress={onDismiss}
+            style={styles.dismissButton}
+          />
+        )}
+      </View>
     </Animated.View>
   );
 }
@@ -79,7 +90,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns `{ showToast(message, { tone, title, onPress }) }`. A new toast replaces the current one. */
+/** Returns `{ showToast(message, { tone, title, icon, onPress }) }`. A new toast replaces the current one. */
 export function useToast() {
   return useContext(ToastContext);
 }

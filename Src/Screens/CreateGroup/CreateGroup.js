@@ -13,7 +13,7 @@ import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import TextField from "../../Components/TextField/TextField";
 import { useCreateGroupForm } from "../../Hooks/useCreateGroupForm";
 import { useIsOnline } from "../../Hooks/useIsOnline";
-import { getErrorMessage } from "../../Utils/errors";
+import { getErrorMessage, isUnanswered } from "../../Utils/errors";
 import { formatLengthCounter } from "../../Utils/text";
 import { LIMITS } from "../../Utils/validation";
 import useStyles from "./CreateGroupStyles";
@@ -30,7 +30,13 @@ export default function CreateGroup({ navigation }) {
 
   const footer = (
     <>
-      {form.error && <Notice message={getErrorMessage(form.error)} />}
+      {form.error && (
+        <Notice
+          message={getErrorMessage(form.error)}
+          actionLabel={isUnanswered(form.error) && "Retry"}
+          onAction={form.submit}
+        />
+      )}
       <Button
         label={isOnline ? "Create group" : "Needs a connection"}
         disabled={!isOnline}

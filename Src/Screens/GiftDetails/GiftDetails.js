@@ -21,7 +21,7 @@ import { useGroup } from "../../Hooks/useGroup";
 import { formatAmount } from "../../Utils/amounts";
 import { formatDateTime } from "../../Utils/dates";
 import { canAddGift, formatShareText } from "../../Utils/gifts";
-import { getShortName } from "../../Utils/names";
+import { getFirstName } from "../../Utils/names";
 import useStyles from "./GiftDetailsStyles";
 import Reactors from "./Reactors";
 
@@ -49,8 +49,7 @@ function LoadedGift({ query, navigation }) {
   const { groupId } = gift;
   const { sharing } = useAdapters();
   const { group } = useGroup(groupId);
-  const { viewerId, blockedUserIds, sharedFirstNames, onAddYours, onPressTag, onReact } =
-    useGiftCardProps(groupId);
+  const { viewerId, blockedUserIds, onAddYours, onPressTag, onReact } = useGiftCardProps(groupId);
   const copyReference = useCopyReference();
   const openMember = (person) => navigation.push("Member", { groupId, userId: person.id });
 
@@ -69,7 +68,7 @@ function LoadedGift({ query, navigation }) {
       label={
         query.isOffline
           ? "Needs a connection"
-          : `Add yours for ${getShortName(gift.toUser, { sharedFirstNames })}`
+          : `Add yours for ${getFirstName(gift.toUser.displayName)}`
       }
       disabled={query.isOffline}
       onPress={() => onAddYours(gift)}

@@ -14,7 +14,7 @@ import { useGiveForm } from "../../Hooks/useGiveForm";
 import { useGroup } from "../../Hooks/useGroup";
 import { useRequestToPay } from "../../Hooks/useRequestToPay";
 import { formatAmount } from "../../Utils/amounts";
-import { getErrorMessage } from "../../Utils/errors";
+import { getErrorMessage, isUnanswered } from "../../Utils/errors";
 import AmountPicker from "./AmountPicker";
 import useStyles from "./GiveStyles";
 import ReasonField from "./ReasonField";
@@ -50,13 +50,20 @@ function GivingBalance({ group }) {
 
 function ConfirmFooter({ form }) {
   const isRequest = form.mode === "request";
+  const canRetry = isRequest && isUnanswered(form.sendError) && !form.blocker;
   const consequence = isRequest
     ? "They can pay or decline within 7 days."
     : `Everyone in ${form.group.name} will see this. It can’t be undone.`;
 
   return (
     <>
-      {form.sendError ? <Notice message={getErrorMessage(form.sendError)} /> : null}
+      {form.sendError ? (
+        <Notice
+          message={getErrorMessage(form.sendError)}
+          actionLabel={canRetry && "Retry"}
+          onAction={form.submit}
+        />
+      ) : null}
       {(form.blocker || !form.sendError) && (
         <AppText
           variant="caption"
@@ -92,7 +99,7 @@ function GiveForm({ onClose, ...formOptions }) {
     />
   );
 
-  if (submission.unconfirmedSubmission && mode !== "request") {
+  if (submission.unconfirmedSubmission) {
     return <UnconfirmedGift header={header} submission={submission} isOnline={form.isOnline} />;
   }
 

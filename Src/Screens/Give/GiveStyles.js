@@ -16,7 +16,7 @@ export default createThemedStyles(({ colors, fonts, radii, spacing }) => ({
 
   pickerTitleRow: { flexDirection: "row", alignItems: "center", minHeight: 44 },
   edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  people: { paddingHorizontal: spacing.md },
+  people: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   person: { width: 70, alignItems: "center", gap: 2, paddingHorizontal: 2 },
   ring: {
     width: RING_SIZE,
@@ -48,11 +48,11 @@ export default createThemedStyles(({ colors, fonts, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  personName: { alignSelf: "stretch" },
   pickerNotice: { marginTop: spacing.sm },
   sheetFooter: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
-    backgroundColor: colors.card,
   },
 
   amountCard: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.md },
@@ -85,6 +85,7 @@ export default createThemedStyles(({ colors, fonts, radii, spacing }) => ({
   presetPill: { minHeight: 40, paddingHorizontal: 0 },
 
   tags: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  summaryCard: { gap: spacing.md },
+  requestCard: { alignItems: "center", gap: spacing.xs, paddingVertical: spacing.xl },
+  unconfirmedCard: { gap: spacing.sm, marginTop: spacing.sm },
   unconfirmedIcon: { alignSelf: "center" },
 }));

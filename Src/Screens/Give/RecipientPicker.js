@@ -16,21 +16,30 @@ import RecipientSheet from "./RecipientSheet";
 
 const SKELETON_INDEXES = [0, 1, 2, 3];
 
-function PersonChip({ label, isEmphasized, color, lineCount = 1, children, ...pressableProps }) {
+/** A full name takes two lines that truncate separately, so that no word breaks in the middle. */
+function PersonChip({ label, isEmphasized, color, children, ...pressableProps }) {
   const styles = useStyles();
+  const [firstWord, ...otherWords] = label.split(" ");
+  const lines = [firstWord, otherWords.join(" ")].filter(Boolean);
+
   return (
     <SpringPressable style={styles.person} {...pressableProps}>
       {children}
-      <AppText
-        variant="caption"
-        weight={isEmphasized ? "semibold" : "regular"}
-        color={color}
-        align="center"
-        numberOfLines={lineCount}
-        maxFontSizeMultiplier={1.4}
-      >
-        {label}
-      </AppText>
+      <View style={styles.personName}>
+        {lines.map((line, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            weight={isEmphasized ? "semibold" : "regular"}
+            color={color}
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {line}
+          </AppText>
+        ))}
+      </View>
     </SpringPressable>
   );
 }
@@ -44,7 +53,6 @@ function MemberChip({ member, sharedFirstNames, isSelected, onPress }) {
       aria-label={member.displayName}
       aria-checked={isSelected}
       label={label}
-      lineCount={label.includes(" ") ? 2 : 1}
       isEmphasized={isSelected}
       onPress={onPress}
     >

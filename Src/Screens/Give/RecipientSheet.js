@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Button from "../../Components/Button/Button";
@@ -28,7 +27,7 @@ export default function RecipientSheet({ visible, title, picker, onToggle, onClo
           <Icon
             name={isSelected ? "check-circle" : "circle-outline"}
             size={24}
-            color={isSelected ? "primary" : "inputBorder"}
+            color={isSelected ? "primary" : "textSecondary"}
           />
         }
       />
@@ -39,14 +38,12 @@ export default function RecipientSheet({ visible, title, picker, onToggle, onClo
     <Sheet fullHeight visible={visible} title={title} onClose={onClose}>
       <MemberList members={picker.members} renderMember={renderMember} />
       {picker.allowsSeveral && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View style={[styles.sheetFooter, { paddingBottom: insets.bottom + spacing.md }]}>
-            <Button
-              label={selectedCount > 0 ? `Done · ${selectedCount} selected` : "Done"}
-              onPress={onClose}
-            />
-          </View>
-        </KeyboardStickyView>
+        <View style={[styles.sheetFooter, { paddingBottom: insets.bottom + spacing.md }]}>
+          <Button
+            label={selectedCount > 0 ? `Done · ${selectedCount} selected` : "Done"}
+            onPress={onClose}
+          />
+        </View>
       )}
     </Sheet>
   );

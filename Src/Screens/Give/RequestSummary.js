@@ -1,31 +1,29 @@
-import { View } from "react-native";
-
-import AmountBadge from "../../Components/AmountBadge/AmountBadge";
 import AppText from "../../Components/AppText/AppText";
 import Avatar from "../../Components/Avatar/Avatar";
+import Badge from "../../Components/Badge/Badge";
 import Card from "../../Components/Card/Card";
 import FieldError from "../../Components/FieldError/FieldError";
+import { formatAmount } from "../../Utils/amounts";
 import { formatDaysLeft } from "../../Utils/dates";
-import useStyles, { AVATAR_SIZE } from "./GiveStyles";
+import useStyles from "./GiveStyles";
 
 export default function RequestSummary({ request, amountError }) {
   const styles = useStyles();
   const isOpen = request.state === "open";
 
   return (
-    <Card style={[styles.summaryCard, amountError && styles.invalidCard]}>
-      <View style={styles.row}>
-        <Avatar person={request.fromUser} size={AVATAR_SIZE} />
-        <View style={styles.flexible}>
-          <AppText variant="subheading" align="left">
-            {request.fromUser.displayName}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {isOpen ? `Asked you · ${formatDaysLeft(request.expiresAt)}` : "No longer open"}
-          </AppText>
-        </View>
-        <AmountBadge amount={request.amount} />
-      </View>
+    <Card style={[styles.requestCard, amountError && styles.invalidCard]}>
+      <Avatar person={request.fromUser} size={64} />
+      <AppText variant="bodyLarge" align="center">
+        <AppText variant="subheading">{request.fromUser.displayName}</AppText> asks for
+      </AppText>
+      <AppText variant="display" color={amountError ? "error" : "primary"}>
+        {formatAmount(request.amount)}
+      </AppText>
+      <Badge
+        label={isOpen ? formatDaysLeft(request.expiresAt) : "No longer open"}
+        tone={isOpen ? "gold" : "neutral"}
+      />
       {amountError && <FieldError message={amountError} />}
     </Card>
   );

@@ -45,9 +45,9 @@ export default function UnconfirmedGift({ header, submission, isOnline }) {
         We couldn’t confirm this gift
       </AppText>
       <AppText color="textSecondary" align="center">
-        It may or may not have been sent. Retrying is safe: it can never be sent twice.
+        It may already have gone through. Retrying is safe: it won’t be sent twice.
       </AppText>
-      <Card style={styles.summaryCard}>
+      <Card style={styles.unconfirmedCard}>
         <View style={styles.row}>
           <AvatarStack people={recipients.slice(0, 2)} size={38} />
           <AppText variant="label" style={styles.flexible}>

@@ -33,7 +33,7 @@ export default function FeedFilters({
           ))}
         </View>
         <Chip
-          icon={isSearchOpen ? "close" : "magnify"}
+          icon={isSearchOpen ? "magnify-close" : "magnify"}
           aria-label={isSearchOpen ? "Close search" : "Search"}
           accent={isSearchOpen}
           onPress={() => setSearchInput(isSearchOpen ? null : "")}

@@ -7,7 +7,7 @@ import { getShortName } from "../../Utils/names";
 import useStyles from "./GroupFeedStyles";
 
 function describeTitles(titles, naming) {
-  if (!titles?.length) return { heading: "Weekly titles", summary: "Won by giving, every Monday" };
+  if (!titles?.length) return { heading: "Weekly titles", summary: "Won by giving" };
   const [winner] = titles;
   const verb = winner.userId === naming.viewerId ? "were" : "was";
   return {

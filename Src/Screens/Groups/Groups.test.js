@@ -87,6 +87,16 @@ describe("Create group", () => {
     expect(server.getCalls("POST /groups")).toEqual([]);
   });
 
+  test("Retry after a dropped response opens the committed group and creates no other", async () => {
+    server.drop("POST /groups", { afterCommit: true, count: 1 });
+    const app = await submitName("Flat 4B");
+
+    await pressButton("Retry");
+
+    await waitForRoute(app, "GroupFeed");
+    expect(server.state.groups).toHaveLength(1);
+  });
+
   test("a server error is shown and the name is kept", async () => {
     server.refuse("POST /groups", {
       status: 409,

@@ -33,7 +33,7 @@ export default function Receipt({ navigation, route }) {
       <AppText variant="subheading" align="center" style={styles.recipient}>
         {isBatch ? `each to ${gifts.length} people` : `to ${toUser.displayName}`}
       </AppText>
-      <AppText variant="bodyLarge" align="center">
+      <AppText variant="bodyLarge" align="center" numberOfLines={3}>
         “{reason}”
       </AppText>
     </>
