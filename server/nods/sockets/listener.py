@@ -34,6 +34,8 @@ async def _listen_with_reconnects(hub: EventHub, database_url: str) -> None:
             await _forward_events(hub, database_url)
         except psycopg.Error as error:
             logger.warning("event_listener_disconnected", error=str(error))
+        except Exception:
+            logger.exception("event_listener_error")
         finally:
             # A sign-out or removal could now go unheard, so every client must reconnect, which
             # checks its session and groups again.
