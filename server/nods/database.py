@@ -1,8 +1,9 @@
 import asyncio
 from collections.abc import AsyncIterator, Callable, Mapping
 from contextlib import asynccontextmanager
-from typing import Any
+from typing import Any, cast
 
+import psycopg
 from sqlalchemy import URL, Executable, Result, make_url
 from sqlalchemy.ext.asyncio import create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,13 +12,24 @@ from nods.settings import DatabaseSettings
 
 # Below the app's 10 s request timeout, so that the app receives the 503.
 POOL_TIMEOUT_SECONDS = 8
+SERVER_PARAMETERS = {
+    "timezone": "UTC",
+    # Frees the locks of a worker that has stopped responding.
+    "idle_in_transaction_session_timeout": "30s",
+    # At the default of 4, a plan shared by all groups may sort a group's gifts instead of reading
+    # them in index order, which is slow for the largest groups.
+    "random_page_cost": "1",
+    # Both take longer to start than a request's queries take to run.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+}
 CONNECTION_PARAMETERS = {
     "connect_timeout": 3,
     "tcp_user_timeout": 5000,
     "keepalives_idle": 5,
     "keepalives_interval": 2,
     "client_encoding": "utf8",
-    "options": "-c timezone=UTC -c jit=off -c idle_in_transaction_session_timeout=30s",
+    "options": " ".join(f"-c {name}={value}" for name, value in SERVER_PARAMETERS.items()),
 }
 
 
@@ -97,3 +109,20 @@ async def execute(
         await session.flush()
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+async def execute_unprepared(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any]
+) -> Result[Any]:
+    """Run `statement` with a plan made for these `parameters`.
+
+    psycopg prepares a statement that repeats, and PostgreSQL may then use one plan for all values.
+    """
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+    prepare_threshold = connection.prepare_threshold
+    connection.prepare_threshold = None
+    try:
+        return await execute(session, statement, parameters)
+    finally:
+        connection.prepare_threshold = prepare_threshold

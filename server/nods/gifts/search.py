@@ -1,5 +1,6 @@
 """Feed search. Every term must match the reason, a participant's name or the reference."""
 
+import re
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -14,6 +15,7 @@ from sqlalchemy import (
     any_,
     bindparam,
     exists,
+    func,
     literal,
     or_,
     select,
@@ -21,7 +23,7 @@ from sqlalchemy import (
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.database import execute
+from nods.database import execute, execute_unprepared
 from nods.gifts.models import GiftTag
 from nods.gifts.paging import (
     IS_BEFORE_POSITION,
@@ -38,7 +40,8 @@ from nods.ledger.models import Gift
 from nods.text import FORBIDDEN_CHARACTERS, fold_text
 from nods.users.models import User
 
-RECENT_GIFT_COUNT = 1500
+RECENT_GIFT_COUNT = 5000
+TRIGRAM = re.compile(r"[^\W_]{3}")
 
 SELECT_MEMBER_NAMES = (
     select(col(User.id), col(User.display_name))
@@ -65,15 +68,21 @@ def select_all_gifts(participation: Participation) -> Subquery:
         "received": [IS_RECEIVED],
         "either": [or_(IS_GIVEN, IS_RECEIVED)],
     }[participation]
-    # Inlined, so that the plan is chosen for this group's size rather than the average one's.
-    is_in_group = col(Gift.group_id) == bindparam("group_id", literal_execute=True)
+    is_in_group = col(Gift.group_id) == bindparam("group_id")
     return select(Gift).where(is_in_group, IS_BEFORE_POSITION, *conditions).subquery()
+
+
+def build_reason_condition(gifts: Subquery, term: str) -> ColumnElement[bool]:
+    if TRIGRAM.search(term):
+        return gifts.c.search_text.contains(term, autoescape=True)
+    # LIKE would read the whole trigram index, which takes longer than reading the group's gifts.
+    return func.strpos(gifts.c.search_text, term) > 0
 
 
 def build_term_condition(
     gifts: Subquery, term: str, folded_names: dict[UUID, str]
 ) -> ColumnElement[bool]:
-    is_in_reason = gifts.c.search_text.contains(term, autoescape=True)
+    is_in_reason = build_reason_condition(gifts, term)
     if term.startswith("#") and term[1:] in extract_tags(term):
         has_tag = exists().where(
             col(GiftTag.gift_id) == gifts.c.id, col(GiftTag.folded_tag) == term[1:]
@@ -107,12 +116,15 @@ async def search_gift_ids(
 
     Common terms fill a page from the recent gifts. Terms that do not are rare, so the indexes
     can collect all of their matches. PostgreSQL's statistics cannot tell the two cases apart.
+    Both run unprepared, because the right plan depends on the group's size and on the terms.
     """
     members = await execute(session, SELECT_MEMBER_NAMES, parameters)
     folded_names = {user_id: fold_text(display_name) for user_id, display_name in members}
 
     recent_matches = select_matches(select_recent_gifts(participation), terms, folded_names)
-    result = await execute(session, limit_to_newest(recent_matches, row_count), parameters)
+    result = await execute_unprepared(
+        session, limit_to_newest(recent_matches, row_count), parameters
+    )
     gift_ids = list(result.scalars())
     if len(gift_ids) == row_count:
         return gift_ids
@@ -122,5 +134,7 @@ async def search_gift_ids(
         .cte()
         .prefix_with("MATERIALIZED")
     )
-    result = await execute(session, limit_to_newest(select(all_matches), row_count), parameters)
+    result = await execute_unprepared(
+        session, limit_to_newest(select(all_matches), row_count), parameters
+    )
     return list(result.scalars())

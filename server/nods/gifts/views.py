@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     JSON,
+    ColumnElement,
     FromClause,
     Row,
     ScalarSelect,
@@ -15,9 +16,10 @@ from sqlalchemy import (
     bindparam,
     exists,
     func,
+    literal_column,
     select,
+    true,
 )
-from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -53,9 +55,20 @@ def select_reaction_counts(gift_id: Any) -> ScalarSelect[Any]:
     return select(func.json_agg(func.json_build_array(*counts.c), type_=JSON)).scalar_subquery()
 
 
+def select_participant(user_id: ColumnElement[UUID], name: str) -> FromClause:
+    """The limit makes this one index lookup per gift, where a join may scan all users."""
+    return (
+        select(col(User.display_name), col(User.photo_id))
+        .where(col(User.id) == user_id)
+        .limit(literal_column("1"))
+        .lateral(name)
+    )
+
+
 def select_gift_rows(gifts: FromClause) -> Select[Any]:
     """Select rows for build_gift_fields, in feed order, from a subquery of whole gifts."""
-    giver, recipient = aliased(User, name="giver"), aliased(User, name="recipient")
+    giver = select_participant(gifts.c.from_user_id, "giver")
+    recipient = select_participant(gifts.c.to_user_id, "recipient")
     return (
         select(
             gifts.c.id,
@@ -67,16 +80,16 @@ def select_gift_rows(gifts: FromClause) -> Select[Any]:
             gifts.c.created_at,
             gifts.c.sequence_number,
             gifts.c.from_user_id,
-            col(giver.display_name).label("giver_name"),
-            col(giver.photo_id).label("giver_photo_id"),
+            giver.c.display_name,
+            giver.c.photo_id,
             gifts.c.to_user_id,
-            col(recipient.display_name).label("recipient_name"),
-            col(recipient.photo_id).label("recipient_photo_id"),
+            recipient.c.display_name,
+            recipient.c.photo_id,
             exists().where(col(HiddenGift.gift_id) == gifts.c.id).label("is_hidden"),
             select_reaction_counts(gifts.c.id).label("reaction_counts"),
         )
-        .join_from(gifts, giver, col(giver.id) == gifts.c.from_user_id)
-        .join(recipient, col(recipient.id) == gifts.c.to_user_id)
+        .join_from(gifts, giver, true())
+        .join(recipient, true())
         .order_by(gifts.c.created_at.desc(), gifts.c.sequence_number.desc())
     )
 
