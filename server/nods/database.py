@@ -5,7 +5,7 @@ from typing import Any, cast
 
 import psycopg
 from sqlalchemy import URL, Executable, Result, make_url
-from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.settings import DatabaseSettings
@@ -41,7 +41,13 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def get_bound_connection(session: AsyncSession) -> AsyncConnection:
+    return cast(AsyncConnection, session.bind)
+
+
 class SessionPool:
+    """Binds each session to one connection, which rolls back what is uncommitted on exit."""
+
     def __init__(self, settings: DatabaseSettings, **engine_options: Any) -> None:
         self.engine = create_async_engine(
             build_engine_url(settings.database_url),
@@ -62,8 +68,8 @@ class SessionPool:
         except TimeoutError as error:
             raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from error
         try:
-            async with AsyncSession(self.engine, expire_on_commit=False) as session:
-                yield session
+            async with self.engine.connect() as connection:
+                yield AsyncSession(connection, expire_on_commit=False)
         finally:
             self._semaphore.release()
 
@@ -90,7 +96,9 @@ class Database:
         """Yield a session that commits on normal exit and rolls back on an exception."""
         async with self._write_pool.open_session() as session:
             yield session
-            await session.commit()
+            if session.in_transaction():
+                await session.commit()
+            await get_bound_connection(session).commit()
         for handle_commit in self.commit_handlers:
             handle_commit(session)
 
@@ -105,9 +113,12 @@ async def execute(
     parameters: Mapping[str, Any] | None = None,
 ) -> Result[Any]:
     """Run a column select, DML or text statement. `session.exec` is for selects of whole models."""
-    if session.new or session.dirty or session.deleted:
+    # A session begins a transaction only once the ORM is used, which the hot routes avoid.
+    if session.in_transaction():
         await session.flush()
-    connection = await session.connection()
+        connection = await session.connection()
+    else:
+        connection = get_bound_connection(session)
     return await connection.execute(statement, parameters)
 
 
@@ -118,7 +129,7 @@ async def execute_unprepared(
 
     psycopg prepares a statement that repeats, and PostgreSQL may then use one plan for all values.
     """
-    pooled_connection = await (await session.connection()).get_raw_connection()
+    pooled_connection = await get_bound_connection(session).get_raw_connection()
     connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
     prepare_threshold = connection.prepare_threshold
     connection.prepare_threshold = None

@@ -1,5 +1,7 @@
 """Production entry point: `uvicorn nods.main:app`."""
 
+import gc
+
 from nods.app import create_app
 from nods.clock import SystemClock
 from nods.mail import SmtpMailer
@@ -15,3 +17,8 @@ push_gateway = (
 app = create_app(
     settings, clock=SystemClock(), mailer=SmtpMailer(settings), push_gateway=push_gateway
 )
+
+# Startup objects live as long as the process, and nearly all of a request's are freed by reference
+# counting. Python 3.11's default, a collection per 700 allocations, rescans both for nothing.
+gc.freeze()
+gc.set_threshold(20_000)
