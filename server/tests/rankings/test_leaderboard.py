@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from tests.helpers import assert_error, get_json
+from tests.sockets.client import connect_socket
 
 
 def set_mode(actor, group_id, leaderboard_on):
@@ -88,3 +89,10 @@ def test_gifts_in_another_group_are_not_counted(api, ann, bo, ranked_group_id, p
     get_json(ann.give(api.create_group(ann, bo), bo, 20))
 
     assert {amount for _, _, amount in get_ranking(ann, ranked_group_id, period)} == {0}
+
+
+def test_members_get_an_event_when_the_mode_changes(api, ann, bo, group_id):
+    with connect_socket(api, bo) as socket:
+        get_json(set_mode(ann, group_id, True))
+
+        assert socket.receive_events() == [{"type": "group_changed", "groupId": group_id}]

@@ -5,6 +5,7 @@ import pytest
 
 from nods.rankings.job import COMMIT_GRACE_PERIOD, JOB_ID, run_titles_job
 from tests.helpers import get_json, run_concurrently
+from tests.sockets.client import connect_socket
 
 NEXT_MONDAY = datetime(2027, 1, 18, tzinfo=UTC)
 
@@ -165,3 +166,15 @@ def test_adjacent_weeks_skip_weeks_without_titles(api, ann, bo, group_id, parame
     body = get_titles(bo, group_id, **parameters)
 
     assert (body["previousWeekStart"], body["weekStart"], body["nextWeekStart"]) == expected
+
+
+def test_members_get_one_event_however_many_weeks_are_awarded(api, ann, bo, group_id):
+    for _ in range(2):
+        get_json(ann.give(group_id, bo))
+        api.clock.advance(weeks=1)
+
+    with connect_socket(api, bo) as socket:
+        run_job(api)
+        run_job(api)
+
+        assert socket.receive_event_types() == ["group_changed"]
