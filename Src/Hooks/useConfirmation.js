@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useToast } from "../Components/Toast/Toast";
-import { getErrorMessage } from "../Utils/errors";
+import { getErrorMessage, isUnanswered } from "../Utils/errors";
 
 /**
  * Drives one `<Dialog {...dialogProps} />`. `confirm` takes the Dialog's texts, an async `perform`
@@ -10,7 +10,7 @@ import { getErrorMessage } from "../Utils/errors";
 export function useConfirmation() {
   const { showToast } = useToast();
   const [confirmation, setConfirmation] = useState(null);
-  const { perform, successMessage, ...contentProps } = confirmation ?? {};
+  const { perform, successMessage, error, confirmLabel, ...contentProps } = confirmation ?? {};
 
   async function handleConfirm() {
     setConfirmation({ ...confirmation, loading: true, error: null });
@@ -18,8 +18,8 @@ export function useConfirmation() {
       await perform();
       setConfirmation(null);
       if (successMessage) showToast(successMessage);
-    } catch (error) {
-      setConfirmation({ ...confirmation, error: getErrorMessage(error) });
+    } catch (performError) {
+      setConfirmation({ ...confirmation, error: performError });
     }
   }
 
@@ -27,6 +27,8 @@ export function useConfirmation() {
     confirm: setConfirmation,
     dialogProps: {
       ...contentProps,
+      confirmLabel: isUnanswered(error) ? "Retry" : confirmLabel,
+      error: error && getErrorMessage(error),
       visible: confirmation !== null,
       onConfirm: handleConfirm,
       onCancel: () => setConfirmation(null),

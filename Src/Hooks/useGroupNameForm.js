@@ -2,13 +2,12 @@ import { useFormik } from "formik";
 import { object } from "yup";
 
 import { useToast } from "../Components/Toast/Toast";
-import { getErrorMessage } from "../Utils/errors";
 import { groupNameSchema } from "../Utils/validation";
 import { useGroupUpdate } from "./useGroupSettings";
 
 const GROUP_NAME_FORM_SCHEMA = object({ name: groupNameSchema });
 
-/** A Formik form that renames the group. `status` holds the message of a failed save. */
+/** A Formik form that renames the group. `status` holds the error of a failed save. */
 export function useGroupNameForm(group, onSaved) {
   const updateGroup = useGroupUpdate(group.id);
   const { showToast } = useToast();
@@ -23,7 +22,7 @@ export function useGroupNameForm(group, onSaved) {
         showToast("Group renamed");
         onSaved();
       } catch (error) {
-        setStatus(getErrorMessage(error));
+        setStatus(error);
       }
     },
   });

@@ -56,7 +56,8 @@ export function useMemberActions(group) {
     return {
       icon: "flag-outline",
       label: "Report",
-      onPress: () => navigation.push("Report", { groupId, targetType: "member", targetId: userId }),
+      onPress: () =>
+        navigation.navigate("Report", { groupId, targetType: "member", targetId: userId }),
     };
   }
 

@@ -1,7 +1,5 @@
 import { api } from "./api";
 
-const getRankingTags = (result, error, { groupId }) => [{ type: "Rankings", id: groupId }];
-
 export const rankingService = api.injectEndpoints({
   endpoints: (build) => ({
     getLeaderboard: build.query({
@@ -9,7 +7,8 @@ export const rankingService = api.injectEndpoints({
         url: `/groups/${groupId}/leaderboard`,
         params: { period },
       }),
-      providesTags: getRankingTags,
+      // Each live gift invalidates the group's insights.
+      providesTags: (result, error, { groupId }) => [{ type: "Insights", id: groupId }],
     }),
     /** With no `weekStart`, the server answers with last week's titles. */
     getTitles: build.query({
@@ -17,7 +16,7 @@ export const rankingService = api.injectEndpoints({
         url: `/groups/${groupId}/titles`,
         params: { weekStart },
       }),
-      providesTags: getRankingTags,
+      providesTags: (result, error, { groupId }) => [{ type: "Rankings", id: groupId }],
     }),
   }),
 });

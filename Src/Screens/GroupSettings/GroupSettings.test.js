@@ -130,6 +130,21 @@ describe("members", () => {
     await waitFor(() => expect(screen.queryByText("Bo Lindqvist")).not.toBeOnTheScreen());
   });
 
+  test("a removal that times out offers Retry", async () => {
+    const { ann, bo, group } = seedGroup();
+    const delay = server.delay("DELETE /groups/{groupId}/members/{userId}", { count: 1 });
+    const app = await renderSettings(ann, group);
+    await pressButton("Manage Bo Lindqvist");
+    await pressButton("Remove from group");
+    await pressButton("Remove member");
+    await app.expireTimeout(delay);
+
+    await pressButton("Retry");
+
+    await screen.findByText("Bo Lindqvist was removed");
+    expect(server.getMembership(group, bo)).toBeUndefined();
+  });
+
   test("500 members are searchable without accents", async () => {
     const { ann, group } = seedGroup();
     const names = [...Array.from({ length: 496 }, (_, index) => `Member ${index}`), "Zoë Ñúñez"];

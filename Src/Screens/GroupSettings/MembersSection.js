@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import AppText from "../../Components/AppText/AppText";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
@@ -16,6 +17,7 @@ export default function MembersSection({ group, query }) {
   const { members, renderMember, overlays } = useMemberRows(group, query.data?.items);
   // A "See all" row that hides a single member takes as much room as that member.
   const isTruncated = members.length > MAX_PREVIEW_COUNT + 1;
+  const seeAllText = `See all ${members.length}`;
 
   return (
     <>
@@ -29,7 +31,12 @@ export default function MembersSection({ group, query }) {
           {(isTruncated ? members.slice(0, MAX_PREVIEW_COUNT) : members).map(renderMember)}
           {isTruncated && (
             <SettingsRow
-              label={`See all ${members.length}`}
+              label={
+                <AppText variant="label" color="primary">
+                  {seeAllText}
+                </AppText>
+              }
+              aria-label={seeAllText}
               onPress={() => navigation.navigate("Members", { groupId: group.id })}
             />
           )}

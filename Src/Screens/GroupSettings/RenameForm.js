@@ -1,5 +1,5 @@
 import Button from "../../Components/Button/Button";
-import Notice from "../../Components/Notice/Notice";
+import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import TextField from "../../Components/TextField/TextField";
 import { useGroupNameForm } from "../../Hooks/useGroupNameForm";
 import { useIsOnline } from "../../Hooks/useIsOnline";
@@ -13,14 +13,13 @@ export default function RenameForm({ group, onSaved }) {
       <TextField
         label="Group name"
         autoCapitalize="words"
-        autoFocus
         enterKeyHint="done"
         value={form.values.name}
         onChangeText={form.handleChange("name")}
         onSubmitEditing={form.submitForm}
         error={form.touched.name && form.errors.name}
       />
-      {form.status && <Notice message={form.status} />}
+      <SaveErrorNotice error={form.status} onRetry={form.submitForm} />
       <Button
         label={isOnline ? "Save name" : "Needs a connection"}
         disabled={!isOnline}

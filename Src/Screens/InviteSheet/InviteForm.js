@@ -4,11 +4,11 @@ import AppText from "../../Components/AppText/AppText";
 import Button from "../../Components/Button/Button";
 import Notice from "../../Components/Notice/Notice";
 import QrCode from "../../Components/QrCode/QrCode";
+import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
 import TextField from "../../Components/TextField/TextField";
 import { useInviteForm } from "../../Hooks/useInviteForm";
 import { useIsOnline } from "../../Hooks/useIsOnline";
-import { getErrorMessage, isUnanswered } from "../../Utils/errors";
 import useStyles from "./InviteSheetStyles";
 
 const AUDIENCE_OPTIONS = [
@@ -80,13 +80,7 @@ export default function InviteForm({ group, onClose }) {
       <AppText variant="caption" color="textSecondary">
         {validityText}
       </AppText>
-      {form.error && isOnline && (
-        <Notice
-          message={getErrorMessage(form.error)}
-          actionLabel={isUnanswered(form.error) ? "Retry" : undefined}
-          onAction={form.retry}
-        />
-      )}
+      {isOnline && <SaveErrorNotice error={form.error} onRetry={form.retry} />}
       <Button
         label={isOnline ? "Share invite link" : "Needs a connection"}
         icon={isOnline ? "share-variant-outline" : "cloud-off-outline"}

@@ -38,7 +38,8 @@ function Rankings({ navigation, group }) {
   const podiumEntries = hasPodiumSpace ? givers.slice(0, PODIUM_SIZE) : [];
   const hasPodium = hasPodiumSpace && (givers.length > 0 || (query.isLoading && !query.isOffline));
 
-  const handleOpenMember = ({ userId }) => navigation.push("Member", { groupId: group.id, userId });
+  const handleOpenMember = ({ userId }) =>
+    navigation.navigate("Member", { groupId: group.id, userId });
 
   const header = (
     <Header
@@ -69,7 +70,7 @@ function Rankings({ navigation, group }) {
               title={period === "week" ? "No thanks yet this week" : "No thanks yet"}
               message="The first person to give takes first place."
               actionLabel="Thank someone"
-              onAction={() => navigation.push("Give", { groupId: group.id })}
+              onAction={() => navigation.navigate("Give", { groupId: group.id })}
             />
           )}
         </QueryContent>

@@ -63,7 +63,7 @@ export default function RankList({ query, entries, topAmount, note, onPressEntry
         }}
       />
       {viewerEntry && !isViewerRowVisible && (
-        <View style={[styles.pinnedRow, { bottom: bottomInset }]}>
+        <View style={[styles.pinnedRow, { paddingBottom: bottomInset }]}>
           <RankRow entry={viewerEntry} topAmount={topAmount} onPress={onPressEntry} />
         </View>
       )}

@@ -9,7 +9,7 @@ import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
 import { useMemberProfile } from "../../Hooks/useGroupQueries";
 import { useMe } from "../../Hooks/useMe";
-import { isDeletedAccount } from "../../Utils/names";
+import { getShortName, isDeletedAccount } from "../../Utils/names";
 import { withGroup } from "../GroupScope/withGroup";
 import MemberActionsSheet from "../MemberActions/MemberActionsSheet";
 import MemberGifts from "./MemberGifts";
@@ -26,7 +26,7 @@ function Member({ navigation, route, group }) {
 
   const header = (
     <Header
-      title={member?.displayName ?? "Member"}
+      title={member ? getShortName(member, { sharedFirstNames: group.sharedFirstNames }) : "Member"}
       subtitle={group.name}
       onBack={navigation.goBack}
       actions={
@@ -50,7 +50,8 @@ function Member({ navigation, route, group }) {
     );
   }
 
-  const openGive = (mode) => navigation.push("Give", { groupId: group.id, toUserId: userId, mode });
+  const openGive = (mode) =>
+    navigation.navigate("Give", { groupId: group.id, toUserId: userId, mode });
   const footer = query.isOffline ? (
     <Button label="Needs a connection" icon="cloud-off-outline" disabled />
   ) : (

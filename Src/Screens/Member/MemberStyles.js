@@ -16,7 +16,7 @@ export default createThemedStyles(({ radii, spacing }) => ({
     overflow: "hidden",
   },
   texts: { flex: 1 },
-  badges: { alignSelf: "flex-start", alignItems: "flex-end", gap: spacing.xs },
+  badges: { flexDirection: "row", gap: spacing.xs, marginTop: spacing.xs },
   summaryBody: { gap: spacing.md, padding: spacing.lg },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 }));

@@ -12,7 +12,6 @@ import { useMe } from "../../Hooks/useMe";
 import { useTheme } from "../../Theme/theme";
 import { formatAmount, formatNumber } from "../../Utils/amounts";
 import { formatWeekRange } from "../../Utils/dates";
-import { formatCount } from "../../Utils/text";
 import { TITLES } from "../../Utils/titles";
 import useStyles from "./MemberStyles";
 
@@ -28,9 +27,7 @@ function TitleRow({ awards }) {
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {awards.length === 1
-            ? weekRange
-            : `${formatCount(awards.length, "week")}, last on ${weekRange}`}
+          {awards.length === 1 ? weekRange : `${awards.length} wins · Latest ${weekRange}`}
         </AppText>
       </View>
     </View>
@@ -41,6 +38,7 @@ export default function MemberSummary({ member }) {
   const styles = useStyles();
   const tierColors = useTheme().tiers[member.tier];
   const isBlocked = useMe().blockedUserIds.includes(member.userId);
+  const isAdmin = member.isActive && member.role === "admin";
   const awardsByTitle = Object.keys(TITLES)
     .map((name) => member.titles.filter(({ title }) => title === name))
     .filter((awards) => awards.length > 0);
@@ -51,20 +49,22 @@ export default function MemberSummary({ member }) {
         <Avatar person={member} size={64} ring ringColor="white" />
         <View style={styles.texts}>
           <AppText variant="overline" color={tierColors.text}>
-            Status
+            {member.tier} status
           </AppText>
-          <AppText variant="heading" weight="bold" color={tierColors.text}>
-            {member.tier}
+          <AppText variant="heading" align="left" color={tierColors.text}>
+            {member.displayName}
           </AppText>
           <AppText variant="caption" color={tierColors.text}>
             {member.isActive
               ? `Joined ${format(member.joinedAt, "MMMM yyyy")}`
               : "No longer in this group"}
           </AppText>
-        </View>
-        <View style={styles.badges}>
-          {member.isActive && member.role === "admin" && <Badge label="Admin" />}
-          {isBlocked && <Badge tone="error" label="Blocked" />}
+          {(isAdmin || isBlocked) && (
+            <View style={styles.badges}>
+              {isAdmin && <Badge label="Admin" />}
+              {isBlocked && <Badge tone="error" label="Blocked" />}
+            </View>
+          )}
         </View>
       </Gradient>
       <View style={styles.summaryBody}>

@@ -37,7 +37,7 @@ export function useMemberRows(group, membersByName) {
         key={member.userId}
         member={member}
         isViewer={isViewer}
-        onPress={() => navigation.push("Member", { groupId: group.id, userId: member.userId })}
+        onPress={() => navigation.navigate("Member", { groupId: group.id, userId: member.userId })}
         trailing={
           <>
             {isAdmin(member) && <Badge label="Admin" />}

@@ -78,7 +78,7 @@ function Recap({ navigation, group }) {
   const styles = useStyles();
   const query = useRecap(group.id);
   const groupId = group.id;
-  const handleGive = (toUserId) => navigation.push("Give", { groupId, toUserId });
+  const handleGive = (toUserId) => navigation.navigate("Give", { groupId, toUserId });
 
   function renderRecap(recap) {
     if (recap.weeks.every(({ giftCount }) => giftCount === 0)) {
@@ -100,7 +100,7 @@ function Recap({ navigation, group }) {
         <SectionTitle title="Top tags" />
         <TopTags
           tags={recap.topTags}
-          onPressTag={(searchText) => navigation.push("GroupFeed", { groupId, searchText })}
+          onPressTag={(searchText) => navigation.navigate("GroupFeed", { groupId, searchText })}
         />
         <SectionTitle title="People you haven’t thanked lately" />
         <AppText variant="caption" color="textSecondary" style={styles.sectionNote}>

@@ -42,7 +42,7 @@ function WeekBar({ week, maxCount, isCurrent }) {
         style={[styles.bar, { height }]}
       />
       <AppText {...LABEL_PROPS} color="textSecondary" style={styles.barLabel}>
-        {formatCalendarDate(weekStart, "d\nMMM")}
+        {formatCalendarDate(weekStart, "d MMM").replace(" ", "\n")}
       </AppText>
     </View>
   );

@@ -4,12 +4,12 @@ import Dialog from "../../Components/Dialog/Dialog";
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import Header from "../../Components/Header/Header";
 import Notice from "../../Components/Notice/Notice";
+import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import Screen from "../../Components/Screen/Screen";
 import TextField from "../../Components/TextField/TextField";
 import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
 import { useIsOnline } from "../../Hooks/useIsOnline";
 import { useReportForm } from "../../Hooks/useReportForm";
-import { getErrorMessage } from "../../Utils/errors";
 import { formatLengthCounter } from "../../Utils/text";
 import { LIMITS } from "../../Utils/validation";
 import { withGroup } from "../GroupScope/withGroup";
@@ -37,7 +37,7 @@ function Report({ navigation, route, group }) {
 
   const footer = (
     <>
-      {error && <Notice message={getErrorMessage(error)} />}
+      <SaveErrorNotice error={error} onRetry={form.submitForm} />
       <Button
         label={isOnline ? "Send report" : "Needs a connection"}
         disabled={!isOnline}

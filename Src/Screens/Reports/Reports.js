@@ -50,7 +50,10 @@ function Reports({ navigation, group }) {
                   description={formatReportSummary(report)}
                   trailing={<Badge {...BADGE_PROPS_BY_STATE[report.state]} />}
                   onPress={() =>
-                    navigation.push("Member", { groupId: group.id, userId: report.reportedUser.id })
+                    navigation.navigate("Member", {
+                      groupId: group.id,
+                      userId: report.reportedUser.id,
+                    })
                   }
                 />
               ))}

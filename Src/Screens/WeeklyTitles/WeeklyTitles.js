@@ -62,7 +62,7 @@ function WeeklyTitles({ navigation, group }) {
           title="No titles for this week"
           message="Titles go to the most giving people each Monday. Thank someone, and the next could be yours."
           actionLabel="Thank someone"
-          onAction={() => navigation.push("Give", { groupId: group.id })}
+          onAction={() => navigation.navigate("Give", { groupId: group.id })}
         />
       );
     }
@@ -72,7 +72,9 @@ function WeeklyTitles({ navigation, group }) {
           <TitleCard
             key={award.title}
             award={award}
-            onPress={() => navigation.push("Member", { groupId: group.id, userId: award.userId })}
+            onPress={() =>
+              navigation.navigate("Member", { groupId: group.id, userId: award.userId })
+            }
           />
         ))}
         <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
