@@ -1,4 +1,4 @@
-const { expect, goOffline, goOnline, test } = require("./support/fixtures");
+const { expect, goOffline, goOnline, test, waitForSocket } = require("./support/fixtures");
 
 const OLD_REASON = "Fixed the grinder";
 const NEW_REASON = "Stayed late to close";
@@ -20,6 +20,7 @@ async function openFeed({ api, openApp }, boFields) {
   const page = await openApp(bo);
   await page.getByRole("button", { name: /^Harbour Café/ }).click();
   await expect(page.getByText(gift.ref)).toBeVisible();
+  await waitForSocket(page);
   return { ann, bo, gift, group, page, giveToBo: () => sendGift(ann, bo, NEW_REASON) };
 }
 

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 
+// Equal to `defaultChannel` in app.config.js.
 const ANDROID_CHANNEL_ID = "default";
 
 /**
@@ -19,17 +20,22 @@ function convertNotification({ request: { content } }, isTapped) {
   return { title: content.title, message: content.body, data: content.data, isTapped };
 }
 
+/** Idempotent, and does nothing on iOS. */
+function createAndroidChannel() {
+  return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: "Thanks and requests",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 /** The `PushGateway` on the platform's own push service, with no vendor in between. */
 export const pushGateway = {
   /** @returns {Promise<"granted" | "denied" | "undetermined">} */
   getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
-    // Android 13 shows its prompt only once a channel exists. On iOS the call does nothing.
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: "Thanks and requests",
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    // Android 13 shows its prompt only once a channel exists.
+    await createAndroidChannel();
     return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
@@ -37,7 +43,10 @@ export const pushGateway = {
    * Returns the device's push token, and rejects in a build with no push configuration.
    * The platform issues one token per installation, so the interface's `deviceId` is unused.
    */
-  register: async () => (await Notifications.getDevicePushTokenAsync()).data,
+  async register() {
+    await createAndroidChannel();
+    return (await Notifications.getDevicePushTokenAsync()).data;
+  },
 
   /** Needs no call to the API. It also removes the notifications already delivered. */
   async unregister() {

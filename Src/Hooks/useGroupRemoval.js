@@ -45,7 +45,7 @@ export function useGroupRemoval() {
   }, [groups]);
 
   return function reportGroupRemoval({ groupId, groupName, reason }) {
-    reportedGroupIds.current.add(groupId);
+    if (groups?.some(({ id }) => id === groupId)) reportedGroupIds.current.add(groupId);
     closeGroupScreens(groupId);
     showToast(MESSAGE_FORMATTERS[reason](groupName), { tone: "info" });
   };

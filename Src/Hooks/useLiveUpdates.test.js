@@ -8,8 +8,8 @@ const OLD_REASON = "Fixed the grinder";
 const NEW_REASON = "Stayed late to close";
 
 /** Opens Ann's feed, which holds one gift, and waits until it has no call in flight. */
-async function openFeed() {
-  const seed = seedGroup();
+async function openFeed(groupFields) {
+  const seed = seedGroup(groupFields);
   const { ann, bo, group, priya } = seed;
   const gift = server.addGift({ group, fromUser: bo, toUser: priya, reason: OLD_REASON });
   const app = await renderApp({ user: ann, route: "GroupFeed", params: { groupId: group.id } });
@@ -49,6 +49,18 @@ describe("events", () => {
 
     expect(await screen.findByText("315N")).toBeOnTheScreen();
     expect(server.getCalls(FEED_ROUTE)).toHaveLength(feedCallCount);
+  });
+
+  test("a gift refetches an open leaderboard", async () => {
+    const { app, giveTo, group, priya } = await openFeed({ leaderboardOn: true });
+    await app.navigate("Leaderboard", { groupId: group.id });
+    await app.waitForIdle();
+    const getCallCount = () => server.getCalls("GET /groups/{groupId}/leaderboard").length;
+    const initialCallCount = getCallCount();
+
+    giveTo(priya);
+
+    await waitFor(() => expect(getCallCount()).toBe(initialCallCount + 1));
   });
 
   test("another member's reaction appears with no API call", async () => {

@@ -26,7 +26,7 @@ export function useRequestActions() {
     confirm({
       icon: "close-circle-outline",
       title: "Cancel this request?",
-      message: `${counterpartName} will no longer be asked for ${formatAmount(amount)}.`,
+      message: `You’ll no longer be asking ${counterpartName} for ${formatAmount(amount)}.`,
       confirmLabel: "Cancel request",
       cancelLabel: "Keep it",
       destructive: true,

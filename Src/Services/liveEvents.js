@@ -20,6 +20,8 @@ const EVENT_HANDLERS = {
 
   gift_created({ dispatch, viewerId }, { gift }) {
     dispatch(addGiftToCache(gift));
+    // Only an open leaderboard, recap or member page subscribes to this tag.
+    dispatch(invalidateTags([{ type: "Insights", id: gift.groupId }]));
     if (gift.fromUser.id === viewerId || gift.toUser.id === viewerId) {
       dispatch(invalidateTags(["Me", "Groups"]));
       dispatch(viewerActivityOccurred());

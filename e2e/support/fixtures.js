@@ -22,6 +22,19 @@ function collectErrors(page, errorMessages) {
   });
 }
 
+const pagesWithReadySocket = new WeakSet();
+
+function observeSockets(page) {
+  page.on("websocket", (socket) =>
+    socket.once("framereceived", () => pagesWithReadySocket.add(page)),
+  );
+}
+
+/** Resolves once the app has received "ready" on /events, after which it misses no event. */
+function waitForSocket(page) {
+  return expect.poll(() => pagesWithReadySocket.has(page)).toBe(true);
+}
+
 const test = baseTest.extend({
   api: ({ request }, provide) => provide(createApiClient(request)),
 
@@ -41,6 +54,7 @@ const test = baseTest.extend({
       await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
       collectErrors(page, errorMessages);
+      observeSockets(page);
       await beforeLoad?.(page);
       await page.goto(link ? new URL(link).pathname : "/");
       return page;
@@ -51,4 +65,4 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = { expect, test, ...capture, ...device };
+module.exports = { expect, test, waitForSocket, ...capture, ...device };

@@ -10,6 +10,9 @@ import SpringPressable from "../SpringPressable/SpringPressable";
 import RequestActions from "./RequestActions";
 import useStyles from "./RequestCardStyles";
 
+// A right-to-left name must not reorder the English sentence that it begins.
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
 /** An open request. `onPress` opens its details; `actionProps` are those of RequestActions. */
 export default function RequestCard({ request, onPress, style, ...actionProps }) {
   const styles = useStyles();
@@ -28,7 +31,8 @@ export default function RequestCard({ request, onPress, style, ...actionProps })
         <View style={styles.heading}>
           <Avatar person={counterpart} />
           <View style={styles.texts}>
-            <AppText align="left" numberOfLines={2} style={styles.headline}>
+            <AppText align="left">
+              {LEFT_TO_RIGHT_MARK}
               {prefix}
               <AppText weight="semibold">{counterpartName}</AppText>
               {suffix}
@@ -40,7 +44,7 @@ export default function RequestCard({ request, onPress, style, ...actionProps })
                 numberOfLines={1}
                 style={styles.groupName}
               >
-                {`${groupName} · `}
+                {`${groupName} ·`}
               </AppText>
               <AppText variant="caption" color="textSecondary">
                 {timeLeft}

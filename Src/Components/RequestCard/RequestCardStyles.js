@@ -5,9 +5,7 @@ export default createThemedStyles(({ spacing }) => ({
   summary: { gap: spacing.md },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
-  // A right-to-left name must not reorder the English sentence around it.
-  headline: { writingDirection: "ltr" },
-  details: { flexDirection: "row", flexWrap: "wrap" },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
   groupName: { flexShrink: 1 },
   actions: { flexDirection: "row", gap: spacing.sm },
   action: { flex: 1 },

@@ -48,7 +48,7 @@ export default function TierCelebration({ me, onFinish }) {
           contentStyle={styles.content}
           footer={<Button label="Continue" variant="gold" onPress={onFinish} />}
         >
-          <CoinBurst spread={2.6}>
+          <CoinBurst spread={2.2}>
             <TierMedal tier={me.tier} />
           </CoinBurst>
           <View style={styles.texts}>
