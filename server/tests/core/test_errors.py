@@ -7,6 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from nods.app import create_app
+from nods.context import get_app_context
 from tests.helpers import assert_error, build_settings, get_json
 
 
@@ -106,3 +107,14 @@ def test_write_limit_spares_reads_and_other_users(api, ann, bo, group_id, databa
 
         assert user.get("/groups").status_code == 200
         assert replace(bo, client=user.client).give(group_id, ann).status_code == 200
+
+
+def test_exhausted_pool_answers_503_and_recovers(api, ann, database_url, monkeypatch):
+    monkeypatch.setattr("nods.database.POOL_TIMEOUT_SECONDS", 0.01)
+    with connect_to_other_app(api, ann, database_url, database_pool_size=1) as user:
+        database = get_app_context(user.client.app).database
+
+        with user.client.portal.wrap_async_context_manager(database.open_read_session()):
+            assert_error(user.get("/groups"), 503, "service_unavailable")
+
+        assert user.get("/groups").status_code == 200

@@ -60,3 +60,13 @@ def test_batch_size_outside_limits_is_refused(ann, bo, group_id, recipient_count
     response = give_batch(ann, group_id, [bo.id] * recipient_count)
 
     assert_error(response, 422, "invalid_recipient_count", "Choose from 1 to 20 people.")
+
+
+def test_batch_credits_the_owed_allowance_once(api, ann, bo, cy, group_id):
+    api.clock.advance(days=1)
+
+    give_batch(ann, group_id, [bo.id, cy.id], 15)
+
+    credits = api.run_sql("SELECT amount FROM allowance_credits WHERE user_id = %s", ann.id)
+    assert credits == [{"amount": 20}, {"amount": 20}]
+    assert api.get_membership(group_id, ann)["giving_balance"] == 10
