@@ -41,13 +41,12 @@ function launchProcess(adapters) {
 
   runningProcess = {
     store,
-    async terminate() {
+    terminate() {
       isRunning = false;
       runningProcess = null;
       unmount();
-      // Both calls clear timers that would keep Jest alive.
+      // Clears the cache expiry timers, which would keep Jest alive.
       store.dispatch(api.util.resetApiState());
-      await store.dispatch(flushPersistedState());
     },
   };
 }
@@ -112,7 +111,7 @@ export async function renderApp({ user, route, params, adapters = createFakeAdap
     /** A cold start on the same storage. With `isCrash`, throttled cache writes are lost. */
     async restart({ isCrash = false, isOnline = adapters.network.isOnline } = {}) {
       if (!isCrash) await runningProcess.store.dispatch(flushPersistedState());
-      await runningProcess.terminate();
+      runningProcess.terminate();
       adapters.network.setIsOnline(isOnline);
       launchProcess(adapters);
     },

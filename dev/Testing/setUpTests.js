@@ -7,6 +7,13 @@ configure({ asyncUtilTimeout: 15_000 });
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 8;
 
+// redux-persist's write interval stops itself one tick after a flush, too late for a worker's exit.
+const startInterval = setInterval;
+globalThis.setInterval = (...args) => startInterval(...args).unref();
+
+// The preset's version calls jest.now(), which logs an error in a frame that outlives the file.
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 0);
+
 let consoleMessages = [];
 
 for (const methodName of ["warn", "error"]) {

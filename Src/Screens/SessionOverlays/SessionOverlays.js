@@ -20,7 +20,7 @@ export default function SessionOverlays() {
     <Dialog
       visible={pushPrompt.isDue}
       icon="bell-ring-outline"
-      title="Don’t miss a thank-you"
+      title="Never miss a nod"
       message="Nods can tell you when someone thanks you, asks you for Nods or declines your request. Nothing else."
       confirmLabel="Turn on notifications"
       cancelLabel="Not now"

@@ -8,7 +8,7 @@ import { pressButton } from "../../../dev/Testing/screenActions";
 import { APP_LOCK_KEY } from "../../Store/appLockSlice";
 import { signOut } from "../../Store/signOut";
 
-const PROMPT_TITLE = "Don’t miss a thank-you";
+const PROMPT_TITLE = "Never miss a nod";
 const CELEBRATION_TITLE = "You reached Silver";
 const SILVER_STATUS = {
   statusPoints: 100,
