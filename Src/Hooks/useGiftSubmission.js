@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useToast } from "../Components/Toast/Toast";
 import { selectRefetchCount } from "../Store/connectionSlice";
 import {
   discardSubmission,
@@ -22,6 +24,8 @@ export function usePendingSubmission() {
  */
 export function useGiftSubmission({ isEnabled }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { showToast } = useToast();
   const viewerId = useMe()?.id;
   const pendingSubmission = usePendingSubmission();
   const refetchCount = useSelector(selectRefetchCount);
@@ -52,6 +56,9 @@ export function useGiftSubmission({ isEnabled }) {
     isLockedRef.current = false;
     setActivity(null);
     setError(outcome.error ?? null);
+    if (outcome.error && !navigation.isFocused()) {
+      showToast(outcome.error.message, { tone: "error", title: "Your gift wasn’t confirmed" });
+    }
   }
 
   return {

@@ -10,9 +10,8 @@ import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
+import { useGiveContext } from "../../Hooks/useGiveContext";
 import { useGiveForm } from "../../Hooks/useGiveForm";
-import { useGroup } from "../../Hooks/useGroup";
-import { useRequestToPay } from "../../Hooks/useRequestToPay";
 import { formatAmount } from "../../Utils/amounts";
 import { getErrorMessage, isUnanswered } from "../../Utils/errors";
 import AmountPicker from "./AmountPicker";
@@ -135,8 +134,7 @@ function GiveForm({ onClose, ...formOptions }) {
 
 export default function Give({ navigation, route }) {
   const { groupId, toUserId, mode, requestId } = route.params;
-  const groupQuery = useGroup(groupId);
-  const requestQuery = useRequestToPay(requestId);
+  const { groupQuery, requestQuery } = useGiveContext({ groupId, requestId });
 
   if (!groupQuery.group)
     return <GroupUnavailable title="Give" groupQuery={groupQuery} onBack={navigation.goBack} />;

@@ -92,6 +92,33 @@ describe("gift", () => {
     expect(screen.getByLabelText("What for?")).toHaveDisplayValue("Covered my shift");
   });
 
+  test("a refusal that arrives after Give was closed is shown in a toast", async () => {
+    const delay = server.delay("POST /gifts");
+    const app = await confirmGift();
+    await pressButton("Close");
+    await waitForRoute(app, "Groups");
+    server.getMembership(group, ann).givingBalance = 0;
+
+    delay.release();
+
+    expect(await screen.findByText("Not enough Nods to give")).toBeOnTheScreen();
+  });
+
+  test("a typed reason does not keep Give open once the viewer is removed", async () => {
+    const app = await fillForm();
+    await app.waitForSocket();
+    server.getMembership(group, ann).state = "removed";
+
+    server.events.publish([ann.id], {
+      type: "group_removed",
+      groupId: group.id,
+      groupName: group.name,
+      reason: "removed",
+    });
+
+    await waitForRoute(app, "Groups");
+  });
+
   test("five presses of confirm send one call", async () => {
     await fillForm();
     const button = await findButton("Give 25N to Bo");

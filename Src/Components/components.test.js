@@ -1,0 +1,87 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { BackHandler, Text } from "react-native";
+
+import Button from "./Button/Button";
+import Dialog, { DialogProvider } from "./Dialog/Dialog";
+import ErrorBoundary from "./ErrorBoundary/ErrorBoundary";
+import Sheet from "./Sheet/Sheet";
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Returns a function that presses Android's Back button and returns whether it was handled. */
+function spyOnBackButton() {
+  const spy = jest.spyOn(BackHandler, "addEventListener");
+  return () => spy.mock.calls.at(-1)[1]();
+}
+
+function renderDialog(dialogProps) {
+  render(
+    <DialogProvider>
+      <Text>Screen content</Text>
+      <Dialog visible title="Leave?" confirmLabel="Leave" {...dialogProps} />
+    </DialogProvider>,
+  );
+}
+
+test("Button throws without a label", () => {
+  expect(() => render(<Button />)).toThrow("Button requires a non-empty label");
+});
+
+test("a loading Button ignores presses", () => {
+  const onPress = jest.fn();
+  render(<Button label="Save" loading onPress={onPress} />);
+
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test("Android Back closes a Sheet instead of navigating", () => {
+  const pressBack = spyOnBackButton();
+  const onClose = jest.fn();
+  render(<Sheet visible title="Invite" onClose={onClose} />);
+
+  expect(pressBack()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  "Android Back on a Dialog with loading=%s calls onCancel %i times",
+  (loading, expectedCallCount) => {
+    const pressBack = spyOnBackButton();
+    const onCancel = jest.fn();
+    renderDialog({ loading, onCancel });
+
+    act(() => void pressBack());
+
+    expect(onCancel).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
+
+test("an open Dialog hides the screen from screen readers", () => {
+  renderDialog();
+
+  expect(screen.getByText("Leave?")).toBeOnTheScreen();
+  expect(screen.queryByText("Screen content")).toBeNull();
+});
+
+test("Retry in ErrorBoundary renders the children again", () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const renderContent = jest.fn(() => {
+    throw new Error("Render failure");
+  });
+  const Content = () => renderContent();
+  render(
+    <ErrorBoundary>
+      <Content />
+    </ErrorBoundary>,
+  );
+  renderContent.mockReturnValue(<Text>Recovered</Text>);
+
+  fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+
+  expect(screen.getByText("Recovered")).toBeOnTheScreen();
+});
