@@ -120,7 +120,10 @@ module.exports = () => {
         },
       ],
       ["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
-      ["expo-notifications", { icon: "./Src/Assets/notification-icon.png", color: NAVY }],
+      [
+        "expo-notifications",
+        { icon: "./Src/Assets/notification-icon.png", color: NAVY, defaultChannel: "default" },
+      ],
       ["expo-secure-store", { faceIDPermission: FACE_ID_PERMISSION }],
       [
         "expo-splash-screen",

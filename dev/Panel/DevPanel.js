@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   openButton: {
     position: "absolute",
     top: 10,
-    alignSelf: "center",
+    left: 16,
     paddingHorizontal: 20,
     paddingVertical: 5,
     borderRadius: 16,

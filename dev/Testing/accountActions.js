@@ -1,7 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Switch } from "react-native";
 
 import { pressButton, typeText } from "./screenActions";
 import { server } from "./testServer";
+
+/** The `toBeChecked` and `toBeDisabled` matchers do not read a native switch on both presets. */
+export function getSwitchProps(label) {
+  return screen.UNSAFE_getAllByType(Switch).find(({ props }) => props["aria-label"] === label)
+    .props;
+}
 
 /** Submits the email form on Welcome and waits for the code screen. */
 export async function requestCode(email) {

@@ -43,6 +43,17 @@ test("Welcome", async ({ api, openApp }) => {
   await captureState(page, "welcome-offline");
 });
 
+test("Welcome with extreme content", async ({ api, openApp }) => {
+  const { group, members } = await api.createScenario({
+    groupName: "The Thursday Night Allotment Society 🌱🌱",
+    members: [{ displayName: "عبد الرحمن بن محمد" }],
+  });
+  const invite = await api.callAs(members[0], "POST /invites", { groupId: group.id });
+  const page = await openApp(null, { link: invite.url });
+  await expect(page.getByText(group.name)).toBeVisible();
+  await captureContent(page, "welcome-extreme");
+});
+
 test("Welcome with biometric sign-in", async ({ api, openApp }) => {
   const page = await openApp((await api.createScenario()).members[0]);
   await openYouTab(page);

@@ -94,6 +94,15 @@ test("Card", async ({ api, openApp }) => {
   await openCard(page);
   await captureContent(page, "card");
 
+  await page.route("**/wallet-pass", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), passUrl: null } });
+  });
+  await getButton(page, "Add to Wallet").click();
+  await expect(getButton(page, "Not now")).toBeVisible();
+  await captureState(page, "card-no-certificate");
+  await getButton(page, "Not now").click();
+
   await dropCalls(page, /\/wallet-pass$/);
   await getButton(page, "Add to Wallet").click();
   await expect(getButton(page, "Retry")).toBeVisible();
@@ -102,6 +111,9 @@ test("Card", async ({ api, openApp }) => {
 
   await goOffline(page);
   await captureState(page, "card-offline");
+
+  await getButton(page, "Back").click();
+  await captureState(page, "you-offline-cached");
 });
 
 for (const [tier, statusPoints] of Object.entries({ member: 0, silver: 100, platinum: 1000 })) {
@@ -130,6 +142,9 @@ test("EditProfile", async ({ api, openApp }) => {
   await captureState(page, "edit-profile-photo-saved");
   await expect(page.getByText("Photo updated")).toBeHidden();
   await captureContent(page, "edit-profile");
+
+  await goOffline(page);
+  await captureState(page, "edit-profile-offline");
 });
 
 test("lock screen", async ({ api, openApp }) => {
@@ -165,4 +180,8 @@ test("Scan", async ({ api, openApp }) => {
   await getButton(page, "Turn torch on").click();
   await emitCameraFrame(page, "https://menu.example.org");
   await captureState(page, "scan-foreign-code");
+
+  await page.evaluate(() => window.nodsAdapters.camera.emitError());
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureState(page, "scan-error");
 });

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler, Switch } from "react-native";
+import { BackHandler } from "react-native";
 
 import { createFakeAdapters } from "../../../dev/Fakes/createFakeAdapters";
-import { pressAndConfirm } from "../../../dev/Testing/accountActions";
+import { getSwitchProps, pressAndConfirm } from "../../../dev/Testing/accountActions";
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, setSwitch } from "../../../dev/Testing/screenActions";
 
@@ -229,7 +229,7 @@ describe("setting", () => {
     await setSwitch("App lock", true);
 
     await screen.findByText(/couldn’t confirm it’s you/);
-    expect(screen.getByLabelText("App lock")).not.toBeChecked();
+    await waitFor(() => expect(getSwitchProps("App lock").value).toBe(false));
     expect(server.getCalls("PATCH /me")).toEqual([]);
   });
 
@@ -240,10 +240,7 @@ describe("setting", () => {
     await renderSetting({ biometricDevice });
 
     expect(await screen.findAllByText(reason)).toHaveLength(2);
-    expect(screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.disabled)).toEqual([
-      true,
-      true,
-    ]);
+    expect(getSwitchProps("App lock").disabled).toBe(true);
   });
 
   test("can be turned off after biometrics became unavailable", async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressAndConfirm, signIn } from "../../../dev/Testing/accountActions";
+import { getSwitchProps, pressAndConfirm, signIn } from "../../../dev/Testing/accountActions";
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, setSwitch } from "../../../dev/Testing/screenActions";
 
@@ -101,7 +101,7 @@ test("revokes the new credential when the opt-in prompt is cancelled", async () 
     expect(server.getCalls("POST /auth/device-credentials/revoke")).toHaveLength(1),
   );
   await expectCredentialRemoved(app);
-  expect(screen.getByLabelText(LABEL)).not.toBeChecked();
+  await waitFor(() => expect(getSwitchProps(LABEL).value).toBe(false));
 });
 
 test("opting out removes the credential", async () => {

@@ -43,7 +43,7 @@ export default function Viewfinder({ header, scanner }) {
             <Notice message="That isn’t a Nods code. Try a card or an invite." />
           ) : (
             <AppText variant="bodyLarge" weight="medium" color="onNavy" align="center">
-              Point the camera at a Nods QR code
+              Point at a Nods QR code
             </AppText>
           )}
           <Button

@@ -105,6 +105,19 @@ describe("sign-out", () => {
     expect(app.adapters.secureStorage.values.has("sessionToken")).toBe(false);
   });
 
+  test("the next user sees none of the previous user's cache", async () => {
+    server.addUser({ displayName: "Tess Adler", email: "tess@example.com" });
+    await renderYouTab(seedGroup().ann);
+    await screen.findByText("Your cards");
+    await pressAndConfirm("Sign out");
+    server.delay("GET /groups");
+
+    await signIn("tess@example.com");
+
+    await screen.findByText("Hello, Tess");
+    expect(screen.queryByText("Harbour Café", { includeHiddenElements: true })).toBeNull();
+  });
+
   test("revokes an offline sign-out on the next online launch", async () => {
     const app = await renderYouTab(seedGroup().ann);
     await screen.findByText("Your cards");

@@ -7,6 +7,9 @@ import { getFirstName } from "../../../Utils/names";
 import { formatCount } from "../../../Utils/text";
 import useStyles from "./WelcomeStyles";
 
+// Without it, a right-to-left name at the start reverses the order of the sentence.
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
 export default function InvitePreview({ invite: { isValid, inviter, groupName, memberCount } }) {
   const styles = useStyles();
 
@@ -29,6 +32,7 @@ export default function InvitePreview({ invite: { isValid, inviter, groupName, m
       <Avatar person={inviter} size={44} ring ringColor="white" />
       <View style={styles.inviteTexts}>
         <AppText color="onNavy" align="left">
+          {LEFT_TO_RIGHT_MARK}
           <AppText variant="label" color="onNavy">
             {getFirstName(inviter.displayName)}
           </AppText>{" "}
