@@ -9,6 +9,6 @@ export default createThemedStyles(({ spacing, touchTarget }) => ({
     minHeight: touchTarget,
     marginBottom: spacing.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minWidth: 0 },
   details: { flexDirection: "row", flexWrap: "wrap" },
 }));

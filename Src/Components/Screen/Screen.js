@@ -28,6 +28,9 @@ export default function Screen({
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - spacing.lg > bodyHeight;
   const isNavy = tone === "navy";
   const bottomPadding = Math.max(insets.bottom + spacing.xs, spacing.lg);
 
@@ -39,6 +42,8 @@ export default function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(width, height) => setContentHeight(height)}
           refreshControl={
             onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
           }
@@ -62,6 +67,7 @@ export default function Screen({
             style={[
               styles.footer,
               !isNavy && styles.opaqueFooter,
+              !isNavy && isOverflowing && styles.dividedFooter,
               { paddingBottom: bottomPadding },
               footerStyle,
             ]}

@@ -8,5 +8,10 @@ export default createThemedStyles(({ colors, spacing }) => ({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   centered: { justifyContent: "center" },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  opaqueFooter: { backgroundColor: colors.background },
+  opaqueFooter: {
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+    backgroundColor: colors.background,
+  },
+  dividedFooter: { borderTopColor: colors.inputBorder },
 }));

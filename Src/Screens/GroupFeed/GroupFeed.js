@@ -57,6 +57,7 @@ function Feed({ group, initialSearchText, navigation }) {
         />
       )}
       <View style={styles.status}>
+        {/* The gap after this view adds a top margin only when a state is shown. */}
         <View />
         <QueryContent query={firstPageQuery} skeleton={<SkeletonList />}>
           {(gifts) =>

@@ -16,6 +16,7 @@ import { usePendingSubmission } from "../../Hooks/useGiftSubmission";
 import { useGroups } from "../../Hooks/useGroups";
 import { useInviteSheet } from "../../Hooks/useInviteSheet";
 import { useMe } from "../../Hooks/useMe";
+import { useIsNarrow } from "../../Theme/useIsNarrow";
 import { getFirstName } from "../../Utils/names";
 import useStyles from "./GroupsStyles";
 
@@ -23,6 +24,7 @@ const POSITION_OPTIONS = { disabled: true };
 
 export default function Groups({ navigation }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const me = useMe();
   const query = useGroups();
   const pendingSubmission = usePendingSubmission();
@@ -35,7 +37,7 @@ export default function Groups({ navigation }) {
 
   const header = (
     <Header
-      leading={<Coin />}
+      leading={!isNarrow && <Coin />}
       title={`Hello, ${getFirstName(me.displayName)}`}
       subtitle={groups.length > 0 ? "Who helped you today?" : "Welcome to Nods"}
       actions={
@@ -93,6 +95,7 @@ export default function Groups({ navigation }) {
         renderItem={renderGroup}
         ListHeaderComponent={
           <View style={styles.notices}>
+            {/* The gap after this view adds a top margin only when a notice is shown. */}
             <View />
             <QueryContent query={query} />
             {groups.some(({ id }) => id === pendingSubmission?.groupId) && (
