@@ -12,6 +12,8 @@ MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024
 MAX_MEGAPIXELS = 64
 PHOTO_SIZE = (512, 512)
 JPEG_QUALITY = 85
+MIN_REDUCED_SIDE = 2 * PHOTO_SIZE[0]
+REDUCED_ROWS_PER_STRIP = 64
 
 # The JPEG plugin also opens the multi-picture (MPO) files that HDR cameras write.
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "AVIF", "GIF", "BMP", "TIFF"]
@@ -34,11 +36,16 @@ class TooManyPixelsError(InvalidInputError):
         )
 
 
+class DamagedPhotoError(InvalidInputError):
+    def __init__(self) -> None:
+        super().__init__("That photo is damaged, so please choose another.", code="photo_damaged")
+
+
 def convert_photo(upload: BinaryIO) -> bytes:
     """Return the photo as a JPEG file, or raise InvalidInputError."""
     try:
         photo = decode_square_image(upload)
-    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+    except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
     except TooManyPixelsError:
         raise
@@ -49,9 +56,7 @@ def convert_photo(upload: BinaryIO) -> bytes:
         ) from error
     # Pillow's decoders report corrupt data with many unrelated exception types.
     except Exception as error:
-        raise InvalidInputError(
-            "That photo is damaged, so please choose another.", code="photo_damaged"
-        ) from error
+        raise DamagedPhotoError from error
 
     # A new image carries none of the upload's metadata, and makes transparent pixels white.
     flattened = Image.new("RGB", PHOTO_SIZE, "white")
@@ -68,17 +73,31 @@ def decode_square_image(upload: BinaryIO) -> Image.Image:
             raise TooManyPixelsError
         # A JPEG is decoded at down to 1/8 scale, which saves most of the time and memory.
         original.draft(None, PHOTO_SIZE)
-        square = ImageOps.fit(convert_to_8_bit_color(original), PHOTO_SIZE).convert("RGBA")
+        original.load()
+        square = reduce_central_square(original).resize(PHOTO_SIZE)
+        square.info = original.info
         ImageOps.exif_transpose(square, in_place=True)
         return convert_to_srgb(square, original.info.get("icc_profile"))
 
 
-def convert_to_8_bit_color(image: Image.Image) -> Image.Image:
+def reduce_central_square(image: Image.Image) -> Image.Image:
+    """Crop, convert and downscale in strips, since each step would otherwise copy all pixels."""
+    factor = max(1, min(image.size) // MIN_REDUCED_SIDE)
+    reduced = Image.new("RGBA", (min(image.size) // factor,) * 2)
+    side = reduced.width * factor
+    left, top = (image.width - side) // 2, (image.height - side) // 2
+    strip_height = REDUCED_ROWS_PER_STRIP * factor
+    for offset in range(0, side, strip_height):
+        strip = image.crop((left, top + offset, left + side, top + offset + strip_height))
+        reduced.paste(convert_to_rgba(strip).reduce(factor), (0, offset // factor))
+    return reduced
+
+
+def convert_to_rgba(image: Image.Image) -> Image.Image:
     if image.mode.startswith("I;16"):
         # convert() clips 16-bit samples rather than scaling them.
         image = image.convert("I").point(lambda sample: sample / 257)
-    mode = "RGBA" if image.has_transparency_data else "RGB"
-    return image if image.mode == mode else image.convert(mode)
+    return image.convert("RGBA")
 
 
 def convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:

@@ -6,7 +6,8 @@ from nods.auth.dependencies import CurrentCaller, DetachedCaller
 from nods.context import Context, DbSession
 from nods.imaging import run_image_task
 from nods.photos import service
-from nods.photos.images import MAX_UPLOAD_BYTES, PhotoTooLargeError, convert_photo
+from nods.photos.converter import run_converter
+from nods.photos.images import MAX_UPLOAD_BYTES, PhotoTooLargeError
 from nods.photos.schemas import PhotoResponse
 from nods.responses import describe_file_response
 from nods.users.schemas import build_photo_url
@@ -21,7 +22,7 @@ async def upload_photo(file: UploadFile, caller: DetachedCaller, context: Contex
     """Takes JPEG, PNG, WebP, AVIF, GIF, BMP or TIFF, of at most 15 MB and 64 megapixels."""
     if (file.size or 0) > MAX_UPLOAD_BYTES:
         raise PhotoTooLargeError
-    content = await run_image_task(convert_photo, file.file)
+    content = await run_image_task(run_converter, file.file)
     async with context.database.open_transaction() as session:
         photo_id = await service.replace_photo(session, user_id=caller.user_id, content=content)
     return PhotoResponse(photo_url=build_photo_url(photo_id, context.settings.public_url))
