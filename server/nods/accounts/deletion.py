@@ -15,7 +15,7 @@ from nods.context import AppContext
 from nods.database import execute
 from nods.errors import ApiError, UnauthorizedError
 from nods.gifts.models import Reaction
-from nods.groups.models import Group, Membership
+from nods.groups.models import Group
 from nods.groups.profile_events import publish_person_changed
 from nods.invites.service import erase_user_invites
 from nods.photos.service import erase_photo
@@ -43,7 +43,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     await erase_photo(session, user=user)
     await erase_registrations(session, user_id=user_id)
     await erase_report_comments(session, user_id=user_id)
-    await erase_activity(session, user_id=user_id, now=now)
+    await erase_activity(session, user_id=user_id)
     user.email = None
     user.display_name = DELETED_DISPLAY_NAME
     user.deleted_at = now
@@ -52,7 +52,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     await publish_person_changed(session, user_id=user_id)
 
 
-async def erase_activity(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
+async def erase_activity(session: AsyncSession, *, user_id: UUID) -> None:
     """Erase reactions, blocks, and the free text other than gift reasons that can name the user."""
     statements = (
         delete(Reaction).where(col(Reaction.user_id) == user_id),
@@ -67,10 +67,6 @@ async def erase_activity(session: AsyncSession, *, user_id: UUID, now: datetime)
         update(Group)
         .where(col(Group.created_by) == user_id, col(Group.deleted_at).is_not(None))
         .values(name=ERASED_GROUP_NAME),
-        # Only memberships of groups deleted earlier are still active.
-        update(Membership)
-        .where(col(Membership.user_id) == user_id, col(Membership.state) == "active")
-        .values(state="left", role="member", ended_at=now),
     )
     for statement in statements:
         await execute(session, statement)

@@ -8,9 +8,11 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from nods.database import execute
 from nods.errors import ConflictError, InvalidInputError, NotFoundError
 from nods.events.service import Event, build_group_event, build_user_event, publish_events
 from nods.groups.access import get_member, require_admin
@@ -137,6 +139,19 @@ async def remove_member(
     await cancel_pending_invites(session, group_id=group_id, invited_by=user_id, now=now)
 
 
+async def remove_former_member(
+    session: AsyncSession, *, group_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    """Record a departure as a removal, which bars a return. The group must be locked."""
+    await lock_users(session, user_ids=[user_id])
+    membership = await find_membership(session, group_id=group_id, user_id=user_id)
+    if membership is not None and membership.state == "left":
+        membership.state = "removed"
+        membership.ended_at = now
+        await cancel_pending_invites(session, group_id=group_id, invited_by=user_id, now=now)
+        await publish_events(session, build_group_event(group_id, "group_changed"))
+
+
 async def delete_group(
     session: AsyncSession, *, group_id: UUID, admin_id: UUID, confirm_name: str, now: datetime
 ) -> None:
@@ -174,11 +189,19 @@ async def record_departure(
 
 
 async def mark_group_deleted(session: AsyncSession, *, group: Group, now: datetime) -> None:
-    """Hide the group and cancel its requests and invites. It and its members must be locked."""
+    """End the group's memberships, requests and invites. It and its members must be locked."""
     group.deleted_at = now
-    member_ids = await list_member_ids(session, group_id=group.id)
+    # A gift that is waiting for a member's lock rereads their membership, but not the group.
+    ended_memberships = await execute(
+        session,
+        update(Membership)
+        .where(col(Membership.group_id) == group.id, col(Membership.state) == "active")
+        .values(state="left", ended_at=now)
+        .returning(col(Membership.user_id)),
+    )
     await publish_events(
-        session, *(build_removal_event(user_id, group, "deleted") for user_id in member_ids)
+        session,
+        *(build_removal_event(user_id, group, "deleted") for (user_id,) in ended_memberships),
     )
     await cancel_open_requests(session, group_id=group.id, now=now)
     await cancel_pending_invites(session, group_id=group.id, now=now)

@@ -16,7 +16,12 @@ Event = NewType("Event", str)
 
 GroupEventType = Literal["gift_created", "gift_hidden", "reaction_changed", "group_changed"]
 UserEventType = Literal[
-    "group_added", "group_removed", "requests_changed", "profile_changed", "notification"
+    "group_added",
+    "group_changed",
+    "group_removed",
+    "requests_changed",
+    "profile_changed",
+    "notification",
 ]
 
 # Takes `event_payloads`, a list of Event. A write can attach itself with add_cte() to publish

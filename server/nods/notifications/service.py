@@ -11,6 +11,7 @@ from nods.auth.models import AuthSession
 from nods.auth.sessions import Caller
 from nods.database import execute
 from nods.errors import UnauthorizedError
+from nods.events.service import build_user_event, publish_events
 from nods.groups.models import Membership
 from nods.notifications.gateway import Platform
 from nods.notifications.models import PushToken
@@ -84,3 +85,4 @@ async def set_group_muted(
         .where(col(Membership.group_id) == group_id, col(Membership.user_id) == user_id)
         .values(is_muted=is_muted),
     )
+    await publish_events(session, build_user_event(user_id, "group_changed", group_id=group_id))

@@ -40,7 +40,7 @@ async def create_report(
 ) -> ReportResponse:
     """Lists the report for the group's admins and mails it to the operator."""
     report = await service.create_report(
-        session, reporter_id=caller.user_id, request=body, now=context.clock.now()
+        session, reporter_id=caller.user_id, body=body, now=context.clock.now()
     )
     background_tasks.add_task(mail_due_reports, context)
     return await views.get_report(

@@ -5,10 +5,10 @@ from sqlalchemy import func, or_, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.administration.service import lock_group_as_admin, remove_member
+from nods.administration.service import lock_group_as_admin, remove_former_member, remove_member
 from nods.database import execute
 from nods.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
-from nods.events.service import build_group_event, publish_events
+from nods.events.service import build_user_event, publish_events
 from nods.gifts.moderation import hide_gift
 from nods.groups.access import find_member, get_member
 from nods.groups.models import Membership
@@ -23,13 +23,13 @@ DAY = timedelta(days=1)
 
 
 async def get_reported_user_id(
-    session: AsyncSession, *, reporter_id: UUID, request: CreateReportRequest
+    session: AsyncSession, *, reporter_id: UUID, body: CreateReportRequest
 ) -> UUID:
     """Return who is responsible for the target, which the reporter must be able to see."""
-    group_id, target_id = request.group_id, request.target_id
-    if request.target_type == "gift":
+    group_id, target_id = body.group_id, body.target_id
+    if body.target_type == "gift":
         statement = select(Gift.from_user_id).where(Gift.group_id == group_id, Gift.id == target_id)
-    elif request.target_type == "request":
+    elif body.target_type == "request":
         statement = select(GiftRequest.from_user_id).where(
             GiftRequest.group_id == group_id,
             GiftRequest.id == target_id,
@@ -43,7 +43,7 @@ async def get_reported_user_id(
     user_id = (await session.exec(statement)).first()
     if user_id is None:
         raise NotFoundError(
-            f"We couldn’t find that {request.target_type}.", code="report_target_not_found"
+            f"We couldn’t find that {body.target_type}.", code="report_target_not_found"
         )
     if user_id == reporter_id:
         raise InvalidInputError("You can’t report yourself.", code="self_report")
@@ -62,19 +62,34 @@ async def check_report_limit(session: AsyncSession, *, reporter_id: UUID, now: d
         )
 
 
+async def publish_reports_changed(session: AsyncSession, *, group_id: UUID) -> None:
+    """Address only the admins: an event for the group would reveal when a report was made."""
+    admin_ids = await session.exec(
+        select(Membership.user_id).where(
+            Membership.group_id == group_id,
+            Membership.state == "active",
+            Membership.role == "admin",
+        )
+    )
+    await publish_events(
+        session,
+        *(build_user_event(admin_id, "group_changed", group_id=group_id) for admin_id in admin_ids),
+    )
+
+
 async def create_report(
-    session: AsyncSession, *, reporter_id: UUID, request: CreateReportRequest, now: datetime
+    session: AsyncSession, *, reporter_id: UUID, body: CreateReportRequest, now: datetime
 ) -> Report:
     """Repeating an open report returns it, so that a retry is harmless."""
     await lock_current_user(session, user_id=reporter_id)
-    await get_member(session, group_id=request.group_id, user_id=reporter_id)
-    reported_user_id = await get_reported_user_id(session, reporter_id=reporter_id, request=request)
-    comment = request.comment or None
+    await get_member(session, group_id=body.group_id, user_id=reporter_id)
+    reported_user_id = await get_reported_user_id(session, reporter_id=reporter_id, body=body)
+    comment = body.comment or None
 
     same_report = select(Report).where(
         Report.reporter_id == reporter_id,
-        Report.group_id == request.group_id,
-        Report.target_id == request.target_id,
+        Report.group_id == body.group_id,
+        Report.target_id == body.target_id,
         Report.comment == comment,
         Report.state == "open",
     )
@@ -83,17 +98,17 @@ async def create_report(
 
     await check_report_limit(session, reporter_id=reporter_id, now=now)
     report = Report(
-        group_id=request.group_id,
+        group_id=body.group_id,
         reporter_id=reporter_id,
         reported_user_id=reported_user_id,
-        target_type=request.target_type,
-        target_id=request.target_id,
+        target_type=body.target_type,
+        target_id=body.target_id,
         comment=comment,
         created_at=now,
         mail_due_at=now,
     )
     session.add(report)
-    await publish_events(session, build_group_event(request.group_id, "group_changed"))
+    await publish_reports_changed(session, group_id=body.group_id)
     return report
 
 
@@ -128,7 +143,7 @@ async def resolve_report(
             .where(or_(col(Report.state) == "open", col(Report.id) == report_id))
             .values(state="resolved"),
         )
-    await publish_events(session, build_group_event(group_id, "group_changed"))
+    await publish_reports_changed(session, group_id=group_id)
 
 
 async def hide_reported_gift(
@@ -147,7 +162,7 @@ async def hide_reported_gift(
 async def remove_reported_member(
     session: AsyncSession, *, report: Report, admin_id: UUID, now: datetime
 ) -> None:
-    """Does nothing if the member has already gone."""
+    """Also remove a member who has left, who could otherwise return by any invite."""
     group_id, user_id = report.group_id, report.reported_user_id
     if user_id == admin_id:
         raise ConflictError(
@@ -155,6 +170,8 @@ async def remove_reported_member(
         )
     if await find_member(session, group_id=group_id, user_id=user_id):
         await remove_member(session, group_id=group_id, admin_id=admin_id, user_id=user_id, now=now)
+    else:
+        await remove_former_member(session, group_id=group_id, user_id=user_id, now=now)
 
 
 async def erase_report_comments(session: AsyncSession, *, user_id: UUID) -> None:

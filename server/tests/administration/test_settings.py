@@ -3,8 +3,9 @@ from datetime import UTC, datetime
 import pytest
 
 from nods.audit.checks import find_mismatches
-from tests.actions import delete_group
+from tests.actions import create_invite, delete_group
 from tests.helpers import assert_error, get_json
+from tests.locks import run_while_locked
 
 
 def update_group(actor, group_id, **changes):
@@ -65,6 +66,20 @@ def test_deleted_group_disappears_for_every_member(ann, bo, group_id):
     for member in (ann, bo):
         assert get_json(member.get("/groups"))["items"] == []
         assert_error(member.get(f"/groups/{group_id}"), 404, "group_not_found")
+
+
+def test_gift_that_waited_for_the_deletion_is_rejected(api, ann, bo, cy, group_id):
+    invite = create_invite(ann, group_id)
+
+    _, gift_response = run_while_locked(
+        api,
+        "invites",
+        invite["id"],
+        lambda: delete_group(ann, group_id),
+        lambda: bo.give(group_id, cy),
+    )
+
+    assert_error(gift_response, 404, "group_not_found")
 
 
 def test_deletion_keeps_the_gifts(api, ann, bo, group_id):

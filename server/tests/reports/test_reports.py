@@ -2,8 +2,9 @@ import pytest
 
 from nods.reports.operator_mail import RETRY_INTERVAL, mail_due_reports
 from nods.reports.service import MAX_REPORTS_PER_DAY
-from tests.actions import create_request, leave_group
+from tests.actions import accept_invite, create_invite, create_request, leave_group, preview_invite
 from tests.helpers import assert_error, get_json, run_concurrently
+from tests.sockets.client import connect_socket
 
 
 @pytest.fixture
@@ -182,3 +183,35 @@ def test_admin_of_another_group_cannot_resolve(api, bo, cy, outsider, send_repor
     path = f"/groups/{api.create_group(outsider)}/reports/{report_id}/resolve"
 
     assert_error(outsider.post(path, json={"action": "dismiss"}), 404, "report_not_found")
+
+
+def test_member_who_left_before_the_removal_cannot_return(
+    ann, bo, cy, group_id, send_report, resolve_report
+):
+    invite = create_invite(ann, group_id, reusable=True)
+    member_report = send_report(cy, "member", bo.id)
+    leave_group(bo, group_id)
+
+    resolve_report(member_report, "remove_member")
+
+    assert_error(accept_invite(bo, invite), 409, "removed_from_group")
+
+
+def test_member_who_left_before_the_removal_loses_their_invites(
+    api, bo, cy, group_id, send_report, resolve_report
+):
+    invite = create_invite(bo, group_id)
+    member_report = send_report(cy, "member", bo.id)
+    leave_group(bo, group_id)
+
+    resolve_report(member_report, "remove_member")
+
+    assert preview_invite(api, invite)["state"] == "cancelled"
+
+
+def test_only_admins_get_events_about_a_report(api, ann, bo, cy, send_report, resolve_report):
+    with connect_socket(api, ann) as admin_socket, connect_socket(api, bo) as member_socket:
+        resolve_report(send_report(cy, "member", bo.id), "dismiss")
+
+        assert admin_socket.receive_event_types() == ["group_changed", "group_changed"]
+        assert member_socket.receive_event_types() == []

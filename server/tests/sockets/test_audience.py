@@ -45,6 +45,12 @@ def test_gift_reaches_members_and_notifies_its_recipient(capture_events, ann, bo
     }
 
 
+def test_mute_reaches_only_its_user(capture_events, bo, group_id):
+    events = capture_events(lambda: bo.put(f"/groups/{group_id}/mute", json={"isMuted": True}))
+
+    assert events == {"bo": ["group_changed"]}
+
+
 def test_gift_event_carries_the_feed_item(open_socket, ann, bo, cy, group_id):
     socket = open_socket(cy)
 
