@@ -51,6 +51,9 @@ class LedgerMachine(RuleBasedStateMachine):
     def get_today(self, group):
         return self.api.clock.now().astimezone(ZoneInfo(group.time_zone)).date()
 
+    def read_balances(self, group, user):
+        return group.memberships[user.id].read_balances(self.get_today(group))
+
     def list_members(self, group):
         return [user for user in self.users if group.is_member(user)]
 
@@ -62,12 +65,14 @@ class LedgerMachine(RuleBasedStateMachine):
         return group, actor, select_item(other_users, other_index)
 
     def apply_gift(self, group, giver, recipient, amount):
+        group.memberships[giver.id].store_allowance(self.get_today(group))
         group.memberships[giver.id].giving_balance -= amount
         group.memberships[recipient.id].received_balance += amount
 
     def apply_departure(self, user, groups):
         for group in groups:
             if group.is_member(user):
+                group.memberships[user.id].store_allowance(self.get_today(group))
                 group.memberships[user.id].is_active = False
         self.groups = [group for group in self.groups if self.list_members(group)]
 
@@ -82,9 +87,9 @@ class LedgerMachine(RuleBasedStateMachine):
     @precondition(lambda self: len(self.groups) < 3)
     @rule(user_index=indexes, time_zone=st.sampled_from(TIME_ZONES))
     def create_group(self, user_index, time_zone):
-        founders = [select_item(self.users, user_index + offset) for offset in range(3)]
-        group = ModelGroup(self.api.create_group(*founders, time_zone=time_zone), time_zone)
-        group.memberships = {user.id: ModelMembership(self.get_today(group)) for user in founders}
+        members = [select_item(self.users, user_index + offset) for offset in range(3)]
+        group = ModelGroup(self.api.create_group(*members, time_zone=time_zone), time_zone)
+        group.memberships = {user.id: ModelMembership(self.get_today(group)) for user in members}
         self.groups.append(group)
 
     @precondition(lambda self: self.groups)
@@ -123,9 +128,8 @@ class LedgerMachine(RuleBasedStateMachine):
 
     def send_gift(self, parties, amount):
         group, giver, recipient = self.select_parties(*parties)
-        is_allowed = (
-            group.is_member(recipient) and amount <= group.memberships[giver.id].giving_balance
-        )
+        giving_balance, _ = self.read_balances(group, giver)
+        is_allowed = group.is_member(recipient) and amount <= giving_balance
         assert self.record_outcome("give", giver.give(group.id, recipient, amount)) == is_allowed
         if is_allowed:
             self.apply_gift(group, giver, recipient, amount)
@@ -159,7 +163,9 @@ class LedgerMachine(RuleBasedStateMachine):
     def change_time_zone(self, group_index, actor_index, time_zone):
         group, actor, _ = self.select_parties(group_index, actor_index, 0)
         response = actor.patch(f"/groups/{group.id}", json={"timeZone": time_zone})
-        if self.record_outcome("change_time_zone", response):
+        if self.record_outcome("change_time_zone", response) and time_zone != group.time_zone:
+            for user in self.list_members(group):
+                group.memberships[user.id].store_allowance(self.get_today(group))
             group.time_zone = time_zone
 
     @precondition(lambda self: self.groups)
@@ -186,18 +192,21 @@ class LedgerMachine(RuleBasedStateMachine):
         for user in self.users:
             user.token = self.api.start_session(user.id).token
 
+    @rule(hours=st.sampled_from([1, 24, 24 * 3, 24 * 10]))
+    def set_clock_back(self, hours):
+        self.api.clock.advance(hours=-hours)
+
     @invariant()
     def check_audit(self):
         assert run_checks(self.api.connection) == []
 
     @invariant()
     def check_balances(self):
-        for group in self.groups:
-            for membership in group.memberships.values():
-                membership.credit_allowance(self.get_today(group))
         for user in self.users:
             expected_balances = {
-                group.id: group.get_balances(user) for group in self.groups if group.is_member(user)
+                group.id: self.read_balances(group, user)
+                for group in self.groups
+                if group.is_member(user)
             }
             assert expected_balances == {
                 group["id"]: (group["givingBalance"], group["receivedBalance"])
