@@ -82,7 +82,11 @@ module.exports = defineConfig([
       "no-restricted-imports": [
         "error",
         ...DEVICE_MODULES.map((name) => ({ name, message: "Use an adapter from useAdapters()." })),
-        { name: "react-native", importNames: ["Alert", "AppState", "Linking", "Share"] },
+        {
+          name: "react-native",
+          importNames: ["Alert", "AppState", "Linking", "Modal", "Share"],
+          message: "Use an adapter, or Dialog or Sheet: native windows appear above the app lock.",
+        },
       ],
     },
   },
