@@ -22,7 +22,11 @@ const appServer = {
 module.exports = defineConfig({
   projects: [
     { name: "flows", testDir: "e2e", testIgnore: "**/screenshots/**" },
-    { name: "screenshots", testDir: "e2e/screenshots" },
+    {
+      name: "screenshots",
+      testDir: "e2e/screenshots",
+      use: { contextOptions: { reducedMotion: "reduce" } },
+    },
   ],
   testMatch: "*.spec.js",
   outputDir: `test-results/${settings.apiPort}`,

@@ -1,9 +1,9 @@
 const path = require("node:path");
 
-const { AxeBuilder } = require("@axe-core/playwright");
 const { expect } = require("@playwright/test");
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
+const AXE_SCRIPT_PATH = require.resolve("axe-core/axe.min.js");
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const FAILING_IMPACTS = ["serious", "critical"];
 const MAX_CAPTURE_ATTEMPTS = 8;
@@ -20,11 +20,11 @@ async function saveStableScreenshot(page, name) {
 }
 
 async function scanAccessibility(page, name) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ["violations"] })
-    // Legacy mode skips the second page that axe opens to merge the results of frames.
-    .setLegacyMode()
-    .analyze();
+  // Injecting axe costs twice as much as a scan, so it happens once per page.
+  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE_SCRIPT_PATH });
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
+  );
   const descriptions = violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));

@@ -3,16 +3,23 @@ const path = require("node:path");
 
 const { env } = process;
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// In order of preference: the headless shell loads a page with half the CPU time.
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 const DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/nods_dev";
 
 const apiPort = Number(env.E2E_API_PORT ?? 8100);
 const appPort = Number(env.E2E_APP_PORT ?? 8101);
 
 function findChromium() {
-  const executablePath = env.PATH.split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-    .find((candidatePath) => existsSync(candidatePath));
+  const directories = env.PATH.split(path.delimiter);
+  const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  ).find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {
     throw new Error(`None of ${CHROMIUM_COMMANDS.join(", ")} is on PATH. Set CHROMIUM_PATH.`);
   }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "../../../dev/Fakes/createFakeAdapters";
+import { getSwitchProps } from "../../../dev/Testing/accountActions";
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, setSwitch } from "../../../dev/Testing/screenActions";
 
@@ -12,8 +13,6 @@ async function openSettings(permission = "granted") {
   return { ...seed, app };
 }
 
-const findSwitch = (label) => screen.findByLabelText(label);
-
 test.each([
   ["Thanks", "giftReceived"],
   ["New requests", "requestReceived"],
@@ -24,7 +23,7 @@ test.each([
   await setSwitch(label, false);
 
   await app.waitForIdle();
-  expect((await findSwitch(label)).props.value).toBe(false);
+  expect(getSwitchProps(label).value).toBe(false);
   const calls = server.getCalls("PATCH /me/notification-settings");
   expect(calls.map(({ body }) => body)).toEqual([{ [settingName]: false }]);
 });
@@ -45,7 +44,7 @@ test("a refused change shows the error and restores the switch", async () => {
   await setSwitch("Thanks", false);
 
   expect(await screen.findByText("Nods is busy.")).toBeOnTheScreen();
-  expect((await findSwitch("Thanks")).props.value).toBe(true);
+  expect(getSwitchProps("Thanks").value).toBe(true);
 });
 
 test("a failed load offers Retry", async () => {
@@ -56,7 +55,7 @@ test("a failed load offers Retry", async () => {
   fault.clear();
   fireEvent.press(retryButton);
 
-  expect(await findSwitch("Thanks")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Thanks")).toBeOnTheScreen();
 });
 
 test("Turn on notifications requests the permission and registers the token", async () => {
