@@ -1,6 +1,6 @@
 import { api, CURSOR_PAGING } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["Gift"]} Gift */
+/** @typedef {import("./apiTypes").components["schemas"]["GiftResponse"]} Gift */
 
 /**
  * One press of the confirm button. With `requestId`, it pays that request.

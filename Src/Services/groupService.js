@@ -1,6 +1,6 @@
 import { api } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["Group"]} Group */
+/** @typedef {import("./apiTypes").components["schemas"]["GroupResponse"]} Group */
 
 export const groupService = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,6 @@
 import { api } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["Member"]} Member */
+/** @typedef {import("./apiTypes").components["schemas"]["MemberResponse"]} Member */
 
 export const memberService = api.injectEndpoints({
   endpoints: (build) => ({
