@@ -97,30 +97,29 @@ test("weekly titles and recap", async ({ api, openApp }) => {
   await captureContent(page, "recap");
 });
 
-test("weekly titles with extreme content", async ({ api, openApp }) => {
+test("weekly titles and member page with extreme content", async ({ api, openApp }) => {
   const page = await openScenarioFeed(api, openApp, LONG_NAMES_SCENARIO);
   await openTitles(page);
   await expect(page.getByRole("heading", { name: "Most Thankers" })).toBeVisible();
   await captureContent(page, "weekly-titles-extreme");
-});
 
-test("leaderboard and member page with extreme content", async ({ api, openApp }) => {
-  const page = await openScenarioFeed(api, openApp, LONG_NAMES_SCENARIO);
-  await getButton(page, "Leaderboard").click();
-  const longNameRank = page.getByRole("button", { name: /^Rank 1, Maximiliana/ });
-  await expect(longNameRank).toBeVisible();
-  await captureContent(page, "leaderboard-extreme");
-
-  await longNameRank.click();
+  await page.getByRole("button", { name: /, 100N$/ }).click();
   await expect(getText(page, "Nods given")).toBeVisible();
   await captureContent(page, "member-extreme");
+});
+
+test("leaderboard with extreme content", async ({ api, openApp }) => {
+  const page = await openScenarioFeed(api, openApp, LONG_NAMES_SCENARIO);
+  await getButton(page, "Leaderboard").click();
+  await expect(page.getByRole("button", { name: /^Rank 1, Maximiliana/ })).toBeVisible();
+  await captureContent(page, "leaderboard-extreme");
 });
 
 test("a group with no gifts", async ({ api, openApp }) => {
   const page = await openScenarioFeed(api, openApp, { leaderboardOn: true });
   const screens = [
     ["leaderboard", "Leaderboard", "No thanks yet this week"],
-    ["weekly-titles", /titles/, "No titles for this week"],
+    ["weekly-titles", /titles/, "No titles that week"],
     ["recap", "Recap", "Nothing to recap yet"],
   ];
   for (const [name, buttonName, title] of screens) {
@@ -155,7 +154,11 @@ test("reporting and blocking a member", async ({ api, openApp }) => {
 
   await page.reload();
   await page.getByRole("tab", { name: "You" }).click();
-  await page.getByRole("button", { name: /^Blocked members/ }).click();
+  await captureQueryStates(page, {
+    name: "blocked-members",
+    pathPattern: /\/blocks$/,
+    openScreen: () => page.getByRole("button", { name: /^Blocked members/ }).click(),
+  });
   await expect(getButton(page, "Unblock Ann Reyes")).toBeVisible();
   await captureContent(page, "blocked-members");
   await getButton(page, "Unblock Ann Reyes").click();

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { addInvite, getInviteUrl } from "../../../dev/ApiServer/groupRecords";
 import { getTimestamp } from "../../../dev/ApiServer/records";
+import { getSwitchProps } from "../../../dev/Testing/accountActions";
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, setSwitch, typeText } from "../../../dev/Testing/screenActions";
 
@@ -68,7 +69,7 @@ describe("details", () => {
     await setSwitch("Leaderboard", true);
 
     await screen.findByText("Try again soon.");
-    expect(screen.getByLabelText("Leaderboard")).not.toBeChecked();
+    expect(getSwitchProps("Leaderboard").value).toBe(false);
   });
 
   test("a member gets none of the admin's controls", async () => {

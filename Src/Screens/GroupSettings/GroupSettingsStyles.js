@@ -9,7 +9,7 @@ export default createThemedStyles(({ spacing }) => ({
     justifyContent: "flex-end",
     paddingVertical: spacing.sm,
   },
-  inviteTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  inviteTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
   inviteActions: { flexDirection: "row", marginEnd: -spacing.sm },
   exitRows: { marginTop: spacing.xs },
 }));

@@ -21,7 +21,7 @@ export default function InviteRow({ group, invite }) {
   return (
     <View style={styles.inviteRow}>
       <View accessible style={styles.inviteTexts}>
-        <AppText weight="medium" align="left" numberOfLines={2}>
+        <AppText weight="medium" align="left">
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary">

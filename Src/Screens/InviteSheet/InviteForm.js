@@ -66,7 +66,7 @@ export default function InviteForm({ group, onClose }) {
           label="Their email"
           optional
           icon="email-outline"
-          placeholder="So you remember who it’s for"
+          placeholder="To remember who it’s for"
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"

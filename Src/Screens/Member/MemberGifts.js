@@ -53,7 +53,7 @@ export default function MemberGifts({ group, profileQuery }) {
       compact
       icon="gift-outline"
       title={`No thanks ${direction} yet`}
-      message={`They’ll show here, and in the feed of ${group.name}.`}
+      message="They’ll show here as they happen."
     />
   ) : (
     <QueryContent query={feed} skeleton={<SkeletonList count={2} />} />

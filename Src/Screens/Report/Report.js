@@ -49,6 +49,9 @@ function Report({ navigation, route, group }) {
 
   return (
     <Screen header={header} footer={footer}>
+      <AppText role="heading" variant="heading">
+        Something not right?
+      </AppText>
       <AppText color="textSecondary">
         Tell us about bullying, harassment, spam or anything else that doesn’t belong in this group.
       </AppText>

@@ -37,7 +37,7 @@ function WeekSwitcher({ week, onChange }) {
       <IconButton
         icon="chevron-right"
         label="Later week"
-        disabled={!nextWeekStart}
+        disabled={isLastWeek}
         onPress={() => onChange(nextWeekStart)}
       />
     </View>
@@ -48,7 +48,7 @@ function WeeklyTitles({ navigation, group }) {
   const styles = useStyles();
   const [weekStart, setWeekStart] = useState(undefined);
   const query = useWeeklyTitles(group.id, weekStart);
-  // While another week loads, only its date is known.
+  // While another week loads, only its date is known, and "Later week" returns to last week.
   const week = query.data
     ? { ...query.data, isLastWeek: !query.data.nextWeekStart }
     : weekStart && { weekStart };
@@ -59,8 +59,8 @@ function WeeklyTitles({ navigation, group }) {
         <EmptyState
           coins
           icon="medal-outline"
-          title="No titles for this week"
-          message="Titles go to the most giving people each Monday. Thank someone, and the next could be yours."
+          title="No titles that week"
+          message="Titles go to the top givers every Monday. Thank someone, and the next could be yours."
           actionLabel="Thank someone"
           onAction={() => navigation.navigate("Give", { groupId: group.id })}
         />

@@ -28,10 +28,25 @@ test("an earlier week is reachable from a week with no titles", async () => {
   const { ann, bo, group } = seedGroup();
   addTitle(group, bo, { weekStart: "2026-12-21" });
   await renderTitles(ann, group);
-  await screen.findByText("No titles for this week");
+  await screen.findByText("No titles that week");
 
   await pressButton("Earlier week");
 
   expect(await screen.findByLabelText("Bo Lindqvist, 120N")).toBeOnTheScreen();
   expect(screen.getByText("Week of 21 December")).toBeOnTheScreen();
+});
+
+test("a week that fails to load leads back to last week", async () => {
+  const { ann, bo, group } = seedGroup();
+  addTitle(group, bo);
+  addTitle(group, ann, { weekStart: "2026-12-21" });
+  await renderTitles(ann, group);
+  await screen.findByLabelText("Bo Lindqvist, 120N");
+  server.refuse("GET /groups/{groupId}/titles");
+  await pressButton("Earlier week");
+  await screen.findByText("That didn’t load");
+
+  await pressButton("Later week");
+
+  expect(await screen.findByLabelText("Bo Lindqvist, 120N")).toBeOnTheScreen();
 });
