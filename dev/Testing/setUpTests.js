@@ -14,6 +14,9 @@ globalThis.setInterval = (...args) => startInterval(...args).unref();
 // The preset's version calls jest.now(), which logs an error in a frame that outlives the file.
 globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 0);
 
+// The preset's version is a jest.fn(), which records each of React's calls, several per component.
+performance.now = Date.now;
+
 let consoleMessages = [];
 
 for (const methodName of ["warn", "error"]) {

@@ -19,16 +19,33 @@ async function saveStableScreenshot(page, name) {
   }
 }
 
+/** Runs in the page, and returns one description per violating element. */
+async function listViolations(impacts) {
+  const { violations } = await window.axe.run({ resultTypes: ["violations"], elementRef: true });
+
+  // This rule takes an avatar's initials and the tab bar's badge for part of the visible label.
+  const hasDecorativeText = (element) =>
+    element.matches("a[role=tab]") ||
+    [...element.querySelectorAll("[aria-hidden=true]")].some((node) =>
+      /\p{L}/u.test(node.textContent),
+    );
+  const isExempt = (ruleId, element) =>
+    ruleId === "label-content-name-mismatch" && hasDecorativeText(element);
+
+  return violations
+    .filter(({ impact }) => impacts.includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes
+        .filter(({ element }) => !isExempt(id, element))
+        .map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+    );
+}
+
 async function scanAccessibility(page, name) {
   // Injecting axe costs twice as much as a scan, so it happens once per page.
   if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE_SCRIPT_PATH });
-  const violations = await page.evaluate(
-    async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
-  );
-  const descriptions = violations
-    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
-  expect.soft(descriptions, `axe violations in ${name}`).toEqual([]);
+  const violations = await page.evaluate(listViolations, FAILING_IMPACTS);
+  expect.soft(violations, `axe violations in ${name}`).toEqual([]);
 }
 
 /** Saves screenshots/{name}.png, and fails the test on a serious or critical axe violation. */
