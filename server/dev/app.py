@@ -1,4 +1,4 @@
-"""The production app with fakes handed in, plus CORS and the control routes."""
+"""The production app with fakes injected, plus CORS and the control routes."""
 
 import os
 import re

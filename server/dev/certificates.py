@@ -1,4 +1,4 @@
-"""A throwaway certificate chain, shaped like Apple's, that signs passes in development and tests.
+"""A temporary certificate chain, structured like Apple's, for development and tests.
 
 Apple Wallet rejects passes signed with it, since it does not end in Apple's root.
 """
@@ -33,7 +33,7 @@ class CertificateChainPaths:
 def issue_certificate(
     attributes: dict[x509.ObjectIdentifier, str], *, issuer: KeyPair | None, is_authority: bool
 ) -> KeyPair:
-    """Issues a certificate for a new key. It is self-signed if `issuer` is None."""
+    """Issue a certificate for a new key. It is self-signed if `issuer` is None."""
     private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
     subject = x509.Name([x509.NameAttribute(oid, value) for oid, value in attributes.items()])
     now = datetime.now(UTC)

@@ -27,7 +27,7 @@ class MailboxItem(Schema):
     code: str | None
 
 
-class ClockRequest(Schema):
+class SetClockBody(Schema):
     now: AwareDatetime | None
 
 
@@ -36,7 +36,7 @@ class DemoAccount(Schema):
     display_name: str
 
 
-class SessionRequest(Schema):
+class CreateSessionBody(Schema):
     email: Email
 
 
@@ -59,7 +59,7 @@ async def list_push_messages(request: Request) -> Page[PushMessage]:
 
 
 @router.put("/clock", status_code=204)
-async def set_clock(body: ClockRequest, context: Context) -> None:
+async def set_clock(body: SetClockBody, context: Context) -> None:
     """Fix the clock at `now`, or release it with null, and award the titles due by then."""
     assert isinstance(context.clock, FakeClock)
     context.clock.fixed_time = body.now
@@ -79,7 +79,7 @@ async def list_demo_accounts(session: DbSession) -> Page[DemoAccount]:
 
 @router.post("/sessions")
 async def create_dev_session(
-    body: SessionRequest, session: DbSession, context: Context, now: Now
+    body: CreateSessionBody, session: DbSession, context: Context, now: Now
 ) -> SignInResponse:
     user = await find_user_by_email(session, email=body.email)
     if user is None:

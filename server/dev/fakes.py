@@ -6,7 +6,7 @@ from nods.notifications.gateway import PushMessage
 
 
 class FakeClock:
-    """Returns `fixed_time`, or the system time while that is None."""
+    """Return `fixed_time`, or the system time while that is None."""
 
     def __init__(self, fixed_time: datetime | None = None) -> None:
         self.fixed_time = fixed_time

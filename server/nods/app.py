@@ -7,11 +7,11 @@ from fastapi import FastAPI
 
 from nods.accounts.router import router as accounts_router
 from nods.administration.router import router as administration_router
-from nods.auth.credentials_router import router as credentials_router
 from nods.auth.router import router as auth_router
 from nods.blocks.router import router as blocks_router
 from nods.clock import Clock
 from nods.context import AppContext, get_app_context
+from nods.credentials.router import router as credentials_router
 from nods.database import Database
 from nods.error_handlers import add_error_handlers
 from nods.exports.router import router as exports_router

@@ -42,6 +42,14 @@ class InvalidInputError(ApiError, ValueError):
     status_code = 422
 
 
+class InvalidCursorError(InvalidInputError):
+    def __init__(self, cursor: str) -> None:
+        super().__init__(
+            f"Invalid cursor={cursor[:64]!r}: expected the nextCursor of a page.",
+            code="invalid_cursor",
+        )
+
+
 class RateLimitError(ApiError):
     status_code = 429
 

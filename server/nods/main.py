@@ -19,6 +19,6 @@ app = create_app(
 )
 
 # Startup objects live as long as the process, and nearly all of a request's are freed by reference
-# counting. Python 3.11's default, a collection per 700 allocations, rescans both for nothing.
+# counting. Python 3.11's default, a collection per 700 allocations, rescans both and frees nothing.
 gc.freeze()
 gc.set_threshold(20_000)

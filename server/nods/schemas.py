@@ -60,7 +60,8 @@ def normalize_email(email: str) -> str:
     """Return `email` trimmed and in lower case, or raise InvalidInputError."""
     error = InvalidInputError("Enter a valid email address.", code="invalid_email")
     email = email.strip(WHITESPACE).lower()
-    if len(email) > MAX_EMAIL_LENGTH:
+    # A mail header decodes "=?" as an RFC 2047 encoded word, which would change the recipient.
+    if len(email) > MAX_EMAIL_LENGTH or "=?" in email:
         raise error
     try:
         address = validate_email(email, check_deliverability=False, test_environment=True)

@@ -86,10 +86,12 @@ class Settings(DatabaseSettings):
     @field_validator("public_url")
     @classmethod
     def normalize_public_url(cls, value: str) -> str:
-        parts = urlsplit(value)
-        if parts.scheme not in ("http", "https") or not parts.hostname:
-            raise ValueError(f"PUBLIC_URL must be an absolute http(s) URL, got {value!r}")
-        return value.rstrip("/")
+        origin = value.rstrip("/")
+        parts = urlsplit(origin)
+        has_suffix = parts.path or parts.query or parts.fragment
+        if parts.scheme not in ("http", "https") or not parts.hostname or has_suffix:
+            raise ValueError(f"PUBLIC_URL must be an http(s) origin with no path, got {value!r}")
+        return origin
 
     @field_validator("android_cert_fingerprints", mode="before")
     @classmethod

@@ -1,4 +1,4 @@
-"""API calls that the tests of invites, requests, administration and events share."""
+"""API calls that the tests of several features share."""
 
 from uuid import uuid4
 

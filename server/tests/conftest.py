@@ -1,3 +1,5 @@
+import gc
+
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
@@ -7,6 +9,12 @@ from dev.databases import create_temporary_database, run_database_command
 from dev.fakes import FakeClock, FakeMailer, FakePushGateway
 from nods.app import create_app
 from tests.helpers import START_TIME, Api, build_settings, delete_all_rows
+
+
+def pytest_collection_finish():
+    """Configure garbage collection as nods.main does, which saves about 5% of the run."""
+    gc.freeze()
+    gc.set_threshold(20_000)
 
 
 @pytest.fixture(scope="session")

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import partialmethod
+from pathlib import Path
 from threading import Barrier
 from uuid import UUID, uuid4
 
@@ -14,6 +15,7 @@ from nods.groups.service import add_member, create_group, lock_group
 from nods.settings import Settings
 from nods.users.service import create_user
 
+SERVER_DIRECTORY = Path(__file__).parents[1]
 # A Wednesday.
 START_TIME = datetime(2027, 1, 13, 12, tzinfo=UTC)
 PUBLIC_URL = "https://nods.example"
@@ -131,32 +133,40 @@ class Api:
 
         return self.client.portal.call(run_in_transaction)
 
-    def create_user(self, display_name="Sam Reed", *, email=None):
-        email = email or f"{secrets.token_hex(6)}@example.com"
-        user = self.run_service(
-            create_user, email=email, display_name=display_name, now=self.clock.now()
-        )
-        return self.start_session(user.id)
-
-    def start_session(self, user_id):
-        """Sign an existing user in, as on another phone."""
-        result = self.run_service(
-            start_session, user_id=UUID(str(user_id)), settings=self.settings, now=self.clock.now()
+    async def _create_actor(self, session, *, user_id):
+        result = await start_session(
+            session, user_id=user_id, settings=self.settings, now=self.clock.now()
         )
         user = result.user
         return Actor(self.client, str(user.id), user.email, user.display_name, result.token)
 
+    def create_user(self, display_name="Sam Reed", *, email=None):
+        async def create_signed_in_user(session):
+            user = await create_user(
+                session,
+                email=email or f"{secrets.token_hex(6)}@example.com",
+                display_name=display_name,
+                now=self.clock.now(),
+            )
+            return await self._create_actor(session, user_id=user.id)
+
+        return self.run_service(create_signed_in_user)
+
+    def start_session(self, user_id):
+        """Sign an existing user in, as on another phone."""
+        return self.run_service(self._create_actor, user_id=UUID(str(user_id)))
+
     def create_group(self, admin, *members, name="Harbour Café", time_zone="UTC"):
-        group = self.run_service(
-            create_group,
-            user_id=UUID(admin.id),
-            name=name,
-            time_zone=time_zone,
-            now=self.clock.now(),
-        )
-        for member in members:
-            self.add_member(str(group.id), member)
-        return str(group.id)
+        async def create_group_with_members(session):
+            now = self.clock.now()
+            group = await create_group(
+                session, user_id=UUID(admin.id), name=name, time_zone=time_zone, now=now
+            )
+            for member in members:
+                await add_member(session, group=group, user_id=UUID(member.id), now=now)
+            return str(group.id)
+
+        return self.run_service(create_group_with_members)
 
     def add_member(self, group_id, user):
         async def join_group(session):
@@ -165,7 +175,7 @@ class Api:
 
         self.run_service(join_group)
 
-    def add_filler_members(self, group_id, member_count):
+    def insert_members(self, group_id, member_count):
         """Insert `member_count` members who have no session and no balance."""
         self.run_sql(
             """
@@ -175,7 +185,7 @@ class Api:
                     app_lock, notify_gift_received, notify_request_received,
                     notify_request_declined, created_at
                 )
-                SELECT gen_random_uuid(), gen_random_uuid() || '@example.com', 'Filler' || number,
+                SELECT gen_random_uuid(), gen_random_uuid() || '@example.com', 'Member' || number,
                     false, 0, 'Member', false, true, true, true, %s
                 FROM generate_series(1, %s) AS number
                 RETURNING id, created_at

@@ -1,17 +1,16 @@
 import ast
 from graphlib import TopologicalSorter
-from pathlib import Path
 
 import pytest
 
-SERVER_DIRECTORY = Path(__file__).parents[1]
+from tests.helpers import SERVER_DIRECTORY
 
 # Lowest first. A package imports only the layers before its own; top-level modules are below all.
 PACKAGE_LAYERS = [
     {"events"},
     {"users"},
     {"auth"},
-    {"ledger"},
+    {"credentials", "ledger"},
     {"groups"},
     {"blocks", "sockets"},
     {"notifications"},

@@ -8,12 +8,12 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.accounts.departures import leave_all_groups
-from nods.auth.challenges import erase_sign_in_data, verify_code
-from nods.auth.credentials_service import sign_out_everywhere
-from nods.auth.limits import lock_limit_key
+from nods.advisory_locks import lock_key
+from nods.auth.challenges import erase_sign_in_data, open_verified_transaction
 from nods.context import AppContext
+from nods.credentials.service import sign_out_everywhere
 from nods.database import execute
-from nods.errors import ApiError, UnauthorizedError
+from nods.errors import UnauthorizedError
 from nods.gifts.models import Reaction
 from nods.groups.models import Group
 from nods.groups.profile_events import publish_person_changed
@@ -34,7 +34,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     if email is None:
         raise UnauthorizedError
     # Sign-in takes the same lock first, so it runs entirely before or after the deletion.
-    await lock_limit_key(session, email)
+    await lock_key(session, email)
     await leave_all_groups(session, user_id=user_id, now=now)
     user = await lock_current_user(session, user_id=user_id)
 
@@ -74,20 +74,10 @@ async def erase_activity(session: AsyncSession, *, user_id: UUID) -> None:
 
 async def delete_account_by_code(context: AppContext, *, challenge_id: UUID, code: str) -> bool:
     """Delete the account of the email that received `code`, and return whether there was one."""
-    now = context.clock.now()
-    async with context.database.open_transaction() as session:
-        result = await verify_code(
-            session,
-            challenge_id=challenge_id,
-            code=code,
-            purpose="delete_account",
-            settings=context.settings,
-            now=now,
-        )
-        if not isinstance(result, ApiError):
-            user = await find_user_by_email(session, email=result.email)
-            if user is not None:
-                await delete_account(session, user_id=user.id, now=now)
-            return user is not None
-    # Raised after the commit, so that a wrong attempt is counted.
-    raise result
+    async with open_verified_transaction(
+        context, challenge_id=challenge_id, code=code, purpose="delete_account"
+    ) as (session, email):
+        user = await find_user_by_email(session, email=email)
+        if user is not None:
+            await delete_account(session, user_id=user.id, now=context.clock.now())
+    return user is not None

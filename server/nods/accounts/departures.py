@@ -8,9 +8,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.administration.service import mark_group_deleted, record_departure
-from nods.groups.access import IS_ACTIVE_MEMBERSHIP
+from nods.groups.access import list_group_ids
 from nods.groups.models import Group, Membership
-from nods.groups.service import find_membership
 from nods.users.service import lock_users
 
 
@@ -19,11 +18,6 @@ class Departure:
     group: Group
     # Another admin, or else the longest-standing member. None if nobody remains.
     next_admin: Membership | None
-
-
-async def list_group_ids(session: AsyncSession, *, user_id: UUID) -> set[UUID]:
-    statement = select(Group.id).where(IS_ACTIVE_MEMBERSHIP, Membership.user_id == user_id)
-    return set(await session.exec(statement))
 
 
 async def find_next_admin(
@@ -74,11 +68,10 @@ async def lock_departures(session: AsyncSession, *, user_id: UUID) -> list[Depar
 
 
 async def leave_all_groups(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    """Leaves the user's row locked."""
+    """The user's row stays locked afterwards."""
     for departure in await lock_departures(session, user_id=user_id):
         group = departure.group
-        membership = await find_membership(session, group_id=group.id, user_id=user_id)
-        assert membership is not None
+        membership = await session.get_one(Membership, (group.id, user_id), populate_existing=True)
         await record_departure(session, group=group, membership=membership, state="left", now=now)
         if departure.next_admin is None:
             await mark_group_deleted(session, group=group, now=now)

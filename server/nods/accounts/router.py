@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from nods.accounts import deletion, service
-from nods.accounts.schemas import ServiceInfo, UpdateProfileRequest
+from nods.accounts.schemas import ServiceInfo, UpdateProfileBody
 from nods.auth.dependencies import CurrentCaller
 from nods.context import Context, DbSession, Now
 from nods.users.schemas import Me
@@ -17,7 +17,7 @@ async def get_profile(caller: CurrentCaller, session: DbSession, context: Contex
 
 @router.patch("/me")
 async def update_profile(
-    body: UpdateProfileRequest, caller: CurrentCaller, session: DbSession, context: Context
+    body: UpdateProfileBody, caller: CurrentCaller, session: DbSession, context: Context
 ) -> Me:
     await service.update_profile(session, user_id=caller.user_id, changes=body)
     return await get_me(session, user_id=caller.user_id, public_url=context.settings.public_url)
@@ -25,7 +25,7 @@ async def update_profile(
 
 @router.delete("/me", status_code=204)
 async def delete_account(caller: CurrentCaller, session: DbSession, now: Now) -> None:
-    """Erases the caller's personal data. Their gifts stay, under "Deleted member"."""
+    """Erase the caller's personal data. Their gifts stay, under "Deleted member"."""
     await deletion.delete_account(session, user_id=caller.user_id, now=now)
 
 

@@ -5,7 +5,7 @@ from nods.users.schemas import DisplayName
 from nods.users.tiers import Tier
 
 
-class UpdateProfileRequest(Schema):
+class UpdateProfileBody(Schema):
     """An omitted or null field is left unchanged."""
 
     display_name: DisplayName | None = None

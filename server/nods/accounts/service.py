@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.accounts.schemas import UpdateProfileRequest
+from nods.accounts.schemas import UpdateProfileBody
 from nods.errors import InvalidInputError
 from nods.events.service import build_user_event, publish_events
 from nods.groups.profile_events import publish_person_changed
@@ -12,7 +12,7 @@ from nods.users.tiers import TIER_MIN_POINTS, Tier
 
 
 async def update_profile(
-    session: AsyncSession, *, user_id: UUID, changes: UpdateProfileRequest
+    session: AsyncSession, *, user_id: UUID, changes: UpdateProfileBody
 ) -> None:
     user = await lock_current_user(session, user_id=user_id)
     if changes.app_lock is not None:

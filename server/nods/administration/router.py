@@ -5,9 +5,9 @@ from fastapi import APIRouter, Query
 
 from nods.administration import service
 from nods.administration.schemas import (
-    RoleRequest,
     RoleResponse,
-    UpdateGroupRequest,
+    SetRoleBody,
+    UpdateGroupBody,
 )
 from nods.context import Context, DbSession, Now
 from nods.groups.dependencies import CurrentAdmin, CurrentMember
@@ -19,7 +19,7 @@ router = APIRouter(tags=["administration"])
 
 @router.patch("/groups/{group_id}")
 async def update_group(
-    body: UpdateGroupRequest, admin: CurrentAdmin, session: DbSession, context: Context, now: Now
+    body: UpdateGroupBody, admin: CurrentAdmin, session: DbSession, context: Context, now: Now
 ) -> GroupResponse:
     await service.update_group(
         session,
@@ -54,7 +54,7 @@ async def delete_group(
 
 @router.patch("/groups/{group_id}/members/{user_id}")
 async def set_member_role(
-    user_id: UUID, body: RoleRequest, admin: CurrentAdmin, session: DbSession
+    user_id: UUID, body: SetRoleBody, admin: CurrentAdmin, session: DbSession
 ) -> RoleResponse:
     await service.set_role(
         session, group_id=admin.group_id, admin_id=admin.user_id, user_id=user_id, role=body.role

@@ -7,13 +7,13 @@ from nods.groups.schemas import GroupName, TimeZone
 from nods.schemas import Schema
 
 
-class UpdateGroupRequest(Schema):
+class UpdateGroupBody(Schema):
     name: GroupName | None = None
     time_zone: TimeZone | None = None
     invites_admin_only: StrictBool | None = None
 
 
-class RoleRequest(Schema):
+class SetRoleBody(Schema):
     role: Role
 
 

@@ -13,27 +13,22 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.database import execute
-from nods.errors import ConflictError, InvalidInputError, NotFoundError
+from nods.errors import ConflictError, InvalidInputError
 from nods.events.service import Event, build_group_event, build_user_event, publish_events
-from nods.groups.access import get_member, require_admin
+from nods.groups.access import MemberNotFoundError, get_member
 from nods.groups.models import Group, Membership, Role
 from nods.groups.service import (
     count_active_memberships,
     end_membership,
     find_membership,
     lock_group,
+    lock_group_as_admin,
     store_allowance,
 )
 from nods.invites.service import cancel_pending_invites
 from nods.requests.service import cancel_open_requests
 from nods.text import fold_text
 from nods.users.service import lock_users
-
-
-async def lock_group_as_admin(session: AsyncSession, *, group_id: UUID, admin_id: UUID) -> Group:
-    group = await lock_group(session, group_id=group_id)
-    require_admin((await get_member(session, group_id=group_id, user_id=admin_id)).role)
-    return group
 
 
 async def list_member_ids(session: AsyncSession, *, group_id: UUID) -> list[UUID]:
@@ -51,7 +46,7 @@ async def lock_membership(session: AsyncSession, *, group: Group, user_id: UUID)
     await lock_users(session, user_ids=[user_id])
     membership = await find_membership(session, group_id=group.id, user_id=user_id)
     if membership is None or membership.state != "active":
-        raise NotFoundError("That person isn’t in this group.", code="member_not_found")
+        raise MemberNotFoundError
     return membership
 
 

@@ -15,7 +15,7 @@ PARAMETERS = {
     "giver_points": [compute_giver_points(amount) for amount in range(1, MAX_GIFT_AMOUNT + 1)],
 }
 
-# Each query returns the rows that break its rule.
+# Each query returns the rows that violate its rule.
 CHECKS = {
     "group_balances_equal_credits": """
         SELECT group_id, balance_total, coalesce(credit_total, 0) AS expected_total

@@ -1,1 +1,1 @@
-"""Email-code sign-in, sessions and device credentials."""
+"""Email-code sign-in and sessions."""

@@ -3,6 +3,8 @@
 import hmac
 import secrets
 import unicodedata
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -11,8 +13,9 @@ from sqlalchemy import delete, exists
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from nods.advisory_locks import lock_key
 from nods.auth.code_mail import build_code_mail
-from nods.auth.limits import DAY, check_code_limits, find_daily_attempt_error, lock_limit_key
+from nods.auth.limits import DAY, check_code_limits, find_daily_attempt_error
 from nods.auth.models import AuthSession, Challenge, ChallengePurpose, KnownAddress
 from nods.context import AppContext
 from nods.database import execute
@@ -42,8 +45,9 @@ async def send_code(
     challenge_id = uuid4()
     code = "".join(secrets.choice("0123456789") for _ in range(CODE_LENGTH))
     async with context.database.open_transaction() as session:
-        await lock_limit_key(session, email)
-        await lock_limit_key(session, client_address)
+        # Keeps the limits exact. An email is always locked before an address.
+        await lock_key(session, email)
+        await lock_key(session, client_address)
         challenge = Challenge(
             id=challenge_id,
             purpose=purpose,
@@ -81,7 +85,7 @@ async def is_known_address(session: AsyncSession, email: str, client_address: st
     return (await session.exec(select(condition))).one()
 
 
-async def verify_code(
+async def attempt_code(
     session: AsyncSession,
     *,
     challenge_id: UUID,
@@ -90,13 +94,10 @@ async def verify_code(
     settings: Settings,
     now: datetime,
 ) -> Challenge | ApiError:
-    """Use up the challenge if `code` is right, and keep its email locked until the commit.
-
-    An error is returned rather than raised, so that the caller can commit the attempt count.
-    """
+    """Mark the challenge as used if `code` is right. Otherwise count the attempt."""
     email = await session.scalar(select(Challenge.email).where(Challenge.id == challenge_id))
     if email is not None:
-        await lock_limit_key(session, email)
+        await lock_key(session, email)
     challenge = await session.get(Challenge, challenge_id, with_for_update=True)
     if (
         challenge is None
@@ -122,6 +123,27 @@ async def verify_code(
         return InvalidInputError("That code isn’t right.", code="wrong_code")
     challenge.used_at = now
     return challenge
+
+
+@asynccontextmanager
+async def open_verified_transaction(
+    context: AppContext, *, challenge_id: UUID, code: str, purpose: ChallengePurpose
+) -> AsyncIterator[tuple[AsyncSession, str]]:
+    """Yield a transaction and the email that `code` proves, which is locked, or raise ApiError."""
+    async with context.database.open_transaction() as session:
+        result = await attempt_code(
+            session,
+            challenge_id=challenge_id,
+            code=code,
+            purpose=purpose,
+            settings=context.settings,
+            now=context.clock.now(),
+        )
+        if isinstance(result, Challenge):
+            yield session, result.email
+            return
+    # Raised after the commit, so that a wrong attempt is counted.
+    raise result
 
 
 async def erase_sign_in_data(session: AsyncSession, *, user: User) -> None:

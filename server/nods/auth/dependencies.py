@@ -22,7 +22,7 @@ def identify_caller(request: Request, credentials: HTTPAuthorizationCredentials 
 
 
 def limit_write_rate(request: Request, caller: Caller) -> None:
-    """Call after the session check, so that a revoked token cannot use up its user's limit."""
+    """Call after the session check, so that a revoked token cannot exhaust its user's limit."""
     if request.method not in READ_METHODS:
         context = get_app_context(request.app)
         context.write_rate_limiter.record_write(caller.user_id, context.clock.now())

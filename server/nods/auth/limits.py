@@ -3,12 +3,12 @@
 from datetime import datetime, timedelta
 from math import ceil
 
-from sqlalchemy import ColumnElement, and_, func
+from sqlalchemy import ColumnElement, and_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.auth.models import Challenge
-from nods.database import execute
+from nods.delays import format_delay
 from nods.errors import RateLimitError
 
 RESEND_INTERVAL = timedelta(seconds=30)
@@ -20,27 +20,12 @@ MAX_CODES_PER_EMAIL_PER_DAY = 30
 MAX_WRONG_ATTEMPTS_PER_EMAIL_PER_DAY = 20
 
 
-async def lock_limit_key(session: AsyncSession, key: str) -> None:
-    """Serialize transactions that count against `key`. Lock an email before an address."""
-    await execute(session, select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
-
-
-def build_daily_scope(challenge: Challenge) -> ColumnElement[bool]:
+def build_daily_limit_condition(challenge: Challenge) -> ColumnElement[bool]:
     """Known addresses are counted apart, so that a stranger cannot lock the email's owner out."""
     return and_(
         col(Challenge.email) == challenge.email,
         col(Challenge.is_known_address) == challenge.is_known_address,
     )
-
-
-def describe_delay(seconds: int) -> str:
-    if seconds <= 60:
-        count, unit = seconds, "second"
-    elif seconds <= 3600:
-        count, unit = ceil(seconds / 60), "minute"
-    else:
-        count, unit = ceil(seconds / 3600), "hour"
-    return f"{count} {unit}" if count == 1 else f"{count} {unit}s"
 
 
 async def check_code_limits(session: AsyncSession, *, challenge: Challenge) -> None:
@@ -52,11 +37,11 @@ async def check_code_limits(session: AsyncSession, *, challenge: Challenge) -> N
         (same_email_and_address, 1, RESEND_INTERVAL),
         (same_email_and_address, MAX_CODES_PER_EMAIL_AND_ADDRESS_PER_HOUR, HOUR),
         (same_address, MAX_CODES_PER_ADDRESS_PER_HOUR, HOUR),
-        (build_daily_scope(challenge), MAX_CODES_PER_EMAIL_PER_DAY, DAY),
+        (build_daily_limit_condition(challenge), MAX_CODES_PER_EMAIL_PER_DAY, DAY),
     ]
     delay_seconds = 0
     for scope, max_count, window in limits:
-        # The limit lifts when the max_count-th newest challenge leaves the window.
+        # The limit resets when the max_count-th newest challenge leaves the window.
         created_at = await session.scalar(
             select(Challenge.created_at)
             .where(scope, Challenge.created_at > now - window)
@@ -68,7 +53,7 @@ async def check_code_limits(session: AsyncSession, *, challenge: Challenge) -> N
             delay_seconds = max(delay_seconds, ceil((created_at + window - now).total_seconds()))
     if delay_seconds:
         raise RateLimitError(
-            f"Please wait {describe_delay(delay_seconds)} before asking for another code.",
+            f"Please wait {format_delay(delay_seconds)} before asking for another code.",
             code="too_many_codes",
             retry_after_seconds=delay_seconds,
         )
@@ -77,10 +62,10 @@ async def check_code_limits(session: AsyncSession, *, challenge: Challenge) -> N
 async def find_daily_attempt_error(
     session: AsyncSession, *, challenge: Challenge, now: datetime
 ) -> RateLimitError | None:
-    """Return the error for an email that has used up a day's wrong attempts."""
+    """Return the error for an email that has exhausted a day's wrong attempts."""
     attempts = await session.exec(
         select(Challenge.created_at, Challenge.wrong_attempt_count)
-        .where(build_daily_scope(challenge), Challenge.created_at > now - DAY)
+        .where(build_daily_limit_condition(challenge), Challenge.created_at > now - DAY)
         .order_by(col(Challenge.created_at).desc())
     )
     total_count = 0
@@ -89,7 +74,7 @@ async def find_daily_attempt_error(
         if total_count >= MAX_WRONG_ATTEMPTS_PER_EMAIL_PER_DAY:
             delay_seconds = ceil((created_at + DAY - now).total_seconds())
             return RateLimitError(
-                f"Too many wrong codes, so please try again in {describe_delay(delay_seconds)}.",
+                f"Too many wrong codes, so please try again in {format_delay(delay_seconds)}.",
                 code="too_many_attempts",
                 retry_after_seconds=delay_seconds,
             )

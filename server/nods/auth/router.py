@@ -3,16 +3,15 @@ from fastapi import APIRouter
 from nods.auth import challenges, service, sessions
 from nods.auth.dependencies import ClientAddress, CurrentCaller
 from nods.auth.limits import RESEND_INTERVAL
-from nods.auth.schemas import CodeRequest, CodeResponse, SignInResponse, VerifyRequest
+from nods.auth.schemas import CodeResponse, RequestCodeBody, SignInResponse, VerifyCodeBody
 from nods.context import Context, DbSession, Now
-from nods.errors import ApiError
 
 router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/code")
 async def request_code(
-    body: CodeRequest, client_address: ClientAddress, context: Context
+    body: RequestCodeBody, client_address: ClientAddress, context: Context
 ) -> CodeResponse:
     challenge_id = await challenges.send_code(
         context, email=body.email, client_address=client_address, purpose="sign_in"
@@ -26,27 +25,14 @@ async def request_code(
 
 @router.post("/auth/verify")
 async def verify_code(
-    body: VerifyRequest, client_address: ClientAddress, context: Context, now: Now
+    body: VerifyCodeBody, client_address: ClientAddress, context: Context, now: Now
 ) -> SignInResponse:
-    async with context.database.open_transaction() as session:
-        result = await challenges.verify_code(
-            session,
-            challenge_id=body.challenge_id,
-            code=body.code,
-            purpose="sign_in",
-            settings=context.settings,
-            now=now,
+    async with challenges.open_verified_transaction(
+        context, challenge_id=body.challenge_id, code=body.code, purpose="sign_in"
+    ) as (session, email):
+        return await service.sign_in_user(
+            session, email=email, client_address=client_address, settings=context.settings, now=now
         )
-        if not isinstance(result, ApiError):
-            return await service.sign_in_user(
-                session,
-                email=result.email,
-                client_address=client_address,
-                settings=context.settings,
-                now=now,
-            )
-    # Raised after the commit, so that a wrong attempt is counted.
-    raise result
 
 
 @router.post("/auth/sign-out", status_code=204)

@@ -6,7 +6,7 @@ from nods.schemas import Email, Schema
 from nods.users.schemas import Me
 
 
-class CodeRequest(Schema):
+class RequestCodeBody(Schema):
     email: Email
 
 
@@ -16,7 +16,7 @@ class CodeResponse(Schema):
     expires_in_seconds: int
 
 
-class VerifyRequest(Schema):
+class VerifyCodeBody(Schema):
     challenge_id: UUID
     code: str = Field(max_length=64, description="Six digits; whitespace is ignored.")
 

@@ -17,6 +17,8 @@ from nods.settings import Settings
 from nods.users.service import get_me
 
 SESSION_LIFETIME = timedelta(days=90)
+# Also limits the push tokens, and so the messages that one notification takes.
+MAX_SESSIONS_PER_USER = 20
 JWT_ALGORITHM = "HS256"
 JWT_AUDIENCE = "nods:session"
 
@@ -65,17 +67,20 @@ async def check_session(session: AsyncSession, *, caller: Caller, now: datetime)
         raise UnauthorizedError
 
 
-async def authenticate_token(
-    session: AsyncSession, *, token: str, settings: Settings, now: datetime
-) -> Caller:
-    caller = decode_token(token, settings.secret_key.get_secret_value())
-    await check_session(session, caller=caller, now=now)
-    return caller
-
-
 async def start_session(
     session: AsyncSession, *, user_id: UUID, settings: Settings, now: datetime
 ) -> SignInResponse:
+    """Start a session, revoking the user's oldest if they already have the maximum."""
+    surplus_ids = await execute(
+        session,
+        select(col(AuthSession.id))
+        .where(col(AuthSession.user_id) == user_id)
+        .order_by(col(AuthSession.created_at).desc())
+        .offset(MAX_SESSIONS_PER_USER - 1),
+    )
+    for session_id in surplus_ids.scalars():
+        await revoke_session(session, caller=Caller(user_id, session_id))
+
     auth_session = AuthSession(user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
     session.add(auth_session)
     await session.flush()

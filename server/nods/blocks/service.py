@@ -12,6 +12,7 @@ from nods.events.service import build_user_event, publish_events
 from nods.groups.models import Membership
 from nods.users.models import Block, User
 from nods.users.schemas import Person, build_person
+from nods.users.service import lock_current_user
 
 
 async def list_blocked_users(
@@ -32,6 +33,7 @@ async def block_user(
     """Block a present or former member of a group that the blocker is or was in."""
     if blocker_id == blocked_id:
         raise InvalidInputError("You can’t block yourself.", code="self_block")
+    await lock_current_user(session, user_id=blocker_id)
     blocker_group_ids = select(Membership.group_id).where(Membership.user_id == blocker_id)
     shared_group_id = await session.scalar(
         select(Membership.group_id).where(
@@ -46,7 +48,7 @@ async def block_user(
         .values(blocker_id=blocker_id, blocked_id=blocked_id, created_at=now)
         .on_conflict_do_nothing(),
     )
-    await publish_block_change(session, blocker_id)
+    await publish_blocks_changed(session, blocker_id=blocker_id)
 
 
 async def unblock_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
@@ -56,10 +58,10 @@ async def unblock_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: U
             col(Block.blocker_id) == blocker_id, col(Block.blocked_id) == blocked_id
         ),
     )
-    await publish_block_change(session, blocker_id)
+    await publish_blocks_changed(session, blocker_id=blocker_id)
 
 
-async def publish_block_change(session: AsyncSession, blocker_id: UUID) -> None:
+async def publish_blocks_changed(session: AsyncSession, *, blocker_id: UUID) -> None:
     await publish_events(
         session,
         build_user_event(blocker_id, "profile_changed"),

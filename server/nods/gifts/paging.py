@@ -7,7 +7,7 @@ from typing import Any, Literal, NamedTuple
 from sqlalchemy import BigInteger, Select, bindparam, literal_column, select, tuple_, union_all
 from sqlmodel import col
 
-from nods.errors import InvalidInputError
+from nods.errors import InvalidCursorError
 from nods.ledger.models import Gift
 from nods.tables import TIMESTAMP
 
@@ -43,9 +43,7 @@ def decode_cursor(cursor: str | None) -> Position:
         return START_POSITION
     match = CURSOR_PATTERN.fullmatch(cursor)
     if match is None:
-        raise InvalidInputError(
-            f"Invalid cursor={cursor!r}: expected the nextCursor of a page.", code="invalid_cursor"
-        )
+        raise InvalidCursorError(cursor)
     return Position(EPOCH + int(match[1]) * MICROSECOND, int(match[2]))
 
 

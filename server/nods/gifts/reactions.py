@@ -16,6 +16,7 @@ from nods.gifts.views import (
     select_reaction_counts,
 )
 from nods.ledger.models import Gift
+from nods.users.service import lock_current_user
 
 # The lock orders concurrent reactions to one gift, so that each event carries an exact count.
 LOCK_VISIBLE_GIFT = (
@@ -36,6 +37,8 @@ async def set_reaction(
     now: datetime,
 ) -> list[ReactionCount]:
     """Bring the user's reaction to the state `has_reacted`, and return the gift's reactions."""
+    # Orders this with the user's departure or deletion.
+    await lock_current_user(session, user_id=user_id)
     parameters = {"gift_id": gift_id, "viewer_id": user_id}
     group_id = (await execute(session, LOCK_VISIBLE_GIFT, parameters)).scalar()
     if group_id is None:

@@ -7,17 +7,17 @@ from nods.auth.dependencies import CurrentCaller
 from nods.context import Context, DbSession, Now
 from nods.gifts import feed, reactions, service, tags, views
 from nods.gifts.schemas import (
-    BatchCreateRequest,
     BatchReceipt,
+    CreateGiftBatchBody,
+    CreateGiftBody,
     FeedPage,
-    GiftCreateRequest,
     GiftDetailsResponse,
     GiftReceipt,
     GiftResponse,
     IdempotencyKeyHeader,
     IdempotencyKeyText,
-    ReactionRequest,
     ReactionsResponse,
+    SetReactionBody,
     TagCount,
 )
 from nods.groups.dependencies import CurrentMember
@@ -52,7 +52,7 @@ async def get_feed(
 
 @router.post("/gifts")
 async def create_gift(
-    body: GiftCreateRequest,
+    body: CreateGiftBody,
     idempotency_key: IdempotencyKeyHeader,
     caller: CurrentCaller,
     session: DbSession,
@@ -69,7 +69,7 @@ async def create_gift(
 
 @router.post("/gifts/batch")
 async def create_gift_batch(
-    body: BatchCreateRequest,
+    body: CreateGiftBatchBody,
     idempotency_key: IdempotencyKeyHeader,
     caller: CurrentCaller,
     session: DbSession,
@@ -108,7 +108,7 @@ async def get_gift(
 
 @router.post("/gifts/{gift_id}/reactions")
 async def set_reaction(
-    gift_id: UUID, body: ReactionRequest, caller: CurrentCaller, session: DbSession, now: Now
+    gift_id: UUID, body: SetReactionBody, caller: CurrentCaller, session: DbSession, now: Now
 ) -> ReactionsResponse:
     reaction_counts = await reactions.set_reaction(
         session,

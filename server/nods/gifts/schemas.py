@@ -36,14 +36,14 @@ IdempotencyKeyText = Annotated[
 IdempotencyKeyHeader = Annotated[IdempotencyKeyText, Header(alias="Idempotency-Key")]
 
 
-class GiftCreateRequest(Schema):
+class CreateGiftBody(Schema):
     group_id: UUID
     to_user_id: UUID
     amount: Amount
     reason: Reason
 
 
-class BatchCreateRequest(Schema):
+class CreateGiftBatchBody(Schema):
     group_id: UUID
     to_user_ids: list[UUID] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
     amount: Amount = Field(description="The amount that each recipient gets.")
@@ -106,7 +106,7 @@ class BatchReceipt(GiverStatus):
     gifts: list[GiftResponse]
 
 
-class ReactionRequest(Schema):
+class SetReactionBody(Schema):
     emoji: Emoji
     has_reacted: StrictBool
 

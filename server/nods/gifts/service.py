@@ -90,7 +90,7 @@ async def create_gifts(
 ) -> GiftResult:
     """Make one gift per recipient, or return the gifts that the idempotency key already made.
 
-    `check_locked` runs for a new key once the participants are locked, and refuses by raising.
+    `check_locked` runs for a new key once the participants are locked, and rejects by raising.
     Any error leaves the transaction to be rolled back, which also frees the key.
     """
     gift_ids = [uuid4() for _ in order.recipient_ids]

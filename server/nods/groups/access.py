@@ -51,6 +51,18 @@ class GroupNotFoundError(NotFoundError):
         super().__init__("This group isn’t available to you.", code="group_not_found")
 
 
+class MemberNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("That person isn’t in this group.", code="member_not_found")
+
+
+async def list_group_ids(session: AsyncSession, *, user_id: UUID) -> set[UUID]:
+    statement = select(col(Group.id)).where(
+        IS_ACTIVE_MEMBERSHIP, col(Membership.user_id) == user_id
+    )
+    return set((await execute(session, statement)).scalars())
+
+
 async def find_member(session: AsyncSession, *, group_id: UUID, user_id: UUID) -> Member | None:
     row = (
         await execute(session, SELECT_MEMBER, {"group_id": group_id, "user_id": user_id})

@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
 from nods.auth.dependencies import CurrentCaller
-from nods.context import Context, DbSession
+from nods.context import Context, DbSession, Now
 from nods.groups import service, views
 from nods.groups.dependencies import CurrentMember
-from nods.groups.schemas import CreateGroupRequest, GroupResponse, MemberResponse
+from nods.groups.schemas import CreateGroupBody, GroupResponse, MemberResponse
 from nods.schemas import Page
 
 router = APIRouter(tags=["groups"])
@@ -12,12 +12,12 @@ router = APIRouter(tags=["groups"])
 
 @router.get("/groups")
 async def list_groups(
-    caller: CurrentCaller, session: DbSession, context: Context
+    caller: CurrentCaller, session: DbSession, context: Context, now: Now
 ) -> Page[GroupResponse]:
     groups = await views.list_groups(
         session,
         viewer_id=caller.user_id,
-        now=context.clock.now(),
+        now=now,
         public_url=context.settings.public_url,
     )
     return Page[GroupResponse](items=groups)
@@ -25,9 +25,8 @@ async def list_groups(
 
 @router.post("/groups")
 async def create_group(
-    body: CreateGroupRequest, caller: CurrentCaller, session: DbSession, context: Context
+    body: CreateGroupBody, caller: CurrentCaller, session: DbSession, context: Context, now: Now
 ) -> GroupResponse:
-    now = context.clock.now()
     group = await service.create_group(
         session, user_id=caller.user_id, name=body.name, time_zone=body.time_zone, now=now
     )
@@ -41,12 +40,14 @@ async def create_group(
 
 
 @router.get("/groups/{group_id}")
-async def get_group(member: CurrentMember, session: DbSession, context: Context) -> GroupResponse:
+async def get_group(
+    member: CurrentMember, session: DbSession, context: Context, now: Now
+) -> GroupResponse:
     return await views.get_group(
         session,
         group_id=member.group_id,
         viewer_id=member.user_id,
-        now=context.clock.now(),
+        now=now,
         public_url=context.settings.public_url,
     )
 

@@ -23,7 +23,7 @@ GroupName = Annotated[str, constrain_text("The group name", min_length=2, max_le
 TimeZone = Annotated[str, Field(max_length=64), AfterValidator(check_time_zone)]
 
 
-class CreateGroupRequest(Schema):
+class CreateGroupBody(Schema):
     name: GroupName
     time_zone: TimeZone
 

@@ -14,7 +14,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from nods.clock import get_local_date
 from nods.errors import ConflictError
 from nods.events.service import build_group_event, build_user_event, publish_events
-from nods.groups.access import IS_ACTIVE_MEMBERSHIP, GroupNotFoundError
+from nods.groups.access import IS_ACTIVE_MEMBERSHIP, GroupNotFoundError, get_member, require_admin
 from nods.groups.models import Group, Membership, Role
 from nods.ledger.allowance import WEEKDAY_ALLOWANCE, compute_allowance, get_latest_weekday
 from nods.ledger.models import AllowanceCredit
@@ -31,6 +31,12 @@ async def lock_group(session: AsyncSession, *, group_id: UUID) -> Group:
     )
     if group is None or group.deleted_at is not None:
         raise GroupNotFoundError
+    return group
+
+
+async def lock_group_as_admin(session: AsyncSession, *, group_id: UUID, admin_id: UUID) -> Group:
+    group = await lock_group(session, group_id=group_id)
+    require_admin((await get_member(session, group_id=group_id, user_id=admin_id)).role)
     return group
 
 

@@ -4,7 +4,7 @@ from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.database import execute
-from nods.errors import NotFoundError
+from nods.groups.access import MemberNotFoundError
 from nods.insights.schemas import MemberPageResponse
 from nods.rankings.schemas import TitleAward
 from nods.users.schemas import build_photo_url
@@ -31,7 +31,7 @@ async def get_member_page(
     parameters = {"group_id": group_id, "user_id": user_id}
     row = (await execute(session, SELECT_MEMBER_TOTALS, parameters)).first()
     if row is None:
-        raise NotFoundError("That person isn’t in this group.", code="member_not_found")
+        raise MemberNotFoundError
     title_rows = await execute(session, SELECT_MEMBER_TITLES, parameters)
     return MemberPageResponse(
         user_id=user_id,

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from nods.context import Context, DbSession
+from nods.context import Context, DbSession, Now
 from nods.groups.dependencies import CurrentMember
 from nods.insights import member_page, recap
 from nods.insights.schemas import MemberPageResponse, RecapResponse
@@ -20,7 +20,9 @@ async def get_member_page(
 
 
 @router.get("/groups/{group_id}/recap")
-async def get_recap(member: CurrentMember, session: DbSession, context: Context) -> RecapResponse:
+async def get_recap(
+    member: CurrentMember, session: DbSession, context: Context, now: Now
+) -> RecapResponse:
     return await recap.get_recap(
-        session, member=member, now=context.clock.now(), public_url=context.settings.public_url
+        session, member=member, now=now, public_url=context.settings.public_url
     )

@@ -10,7 +10,7 @@ from nods.groups.schemas import GroupResponse
 from nods.groups.views import get_group
 from nods.invites import service, views
 from nods.invites.schemas import (
-    CreateInviteRequest,
+    CreateInviteBody,
     InviteLinkResponse,
     InvitePreview,
     InviteResponse,
@@ -22,7 +22,7 @@ router = APIRouter(tags=["invites"])
 
 @router.post("/invites")
 async def create_invite(
-    body: CreateInviteRequest, caller: CurrentCaller, session: DbSession, context: Context, now: Now
+    body: CreateInviteBody, caller: CurrentCaller, session: DbSession, context: Context, now: Now
 ) -> InviteLinkResponse:
     member = await get_member(session, group_id=body.group_id, user_id=caller.user_id)
     invite = await service.create_invite(
@@ -33,7 +33,7 @@ async def create_invite(
         is_reusable=body.reusable,
         now=now,
     )
-    return await views.describe_invite_link(
+    return await views.get_invite_link_response(
         session, invite, viewer=member, now=now, public_url=context.settings.public_url
     )
 
@@ -81,7 +81,7 @@ async def resend_invite(
     invite = await service.resend_invite(
         session, group_id=member.group_id, invite_id=invite_id, user_id=member.user_id, now=now
     )
-    return await views.describe_invite_link(
+    return await views.get_invite_link_response(
         session, invite, viewer=member, now=now, public_url=context.settings.public_url
     )
 
@@ -93,6 +93,6 @@ async def cancel_invite(
     invite = await service.cancel_invite(
         session, group_id=member.group_id, invite_id=invite_id, user_id=member.user_id
     )
-    return await views.describe_invite(
+    return await views.get_invite_response(
         session, invite, viewer=member, now=now, public_url=context.settings.public_url
     )

@@ -8,7 +8,7 @@ from nods.schemas import Email, Schema
 from nods.users.schemas import Person
 
 
-class CreateInviteRequest(Schema):
+class CreateInviteBody(Schema):
     group_id: UUID
     email: Email | None = Field(default=None, description="A record only; nothing is mailed.")
     reusable: StrictBool = False

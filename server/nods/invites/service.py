@@ -11,6 +11,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.database import execute
+from nods.delays import format_delay
 from nods.errors import ConflictError, ForbiddenError, NotFoundError, RateLimitError
 from nods.events.service import build_group_event, publish_events
 from nods.groups.access import GroupNotFoundError, Member, get_member
@@ -36,7 +37,7 @@ class InviteNotValidError(ConflictError):
         super().__init__("This invite is no longer valid.", code="invite_not_valid")
 
 
-def filter_pending_invites(group_id: UUID, now: datetime) -> ColumnElement[bool]:
+def build_pending_invite_condition(group_id: UUID, now: datetime) -> ColumnElement[bool]:
     return and_(
         col(Invite.group_id) == group_id,
         col(Invite.state) == "pending",
@@ -80,8 +81,8 @@ async def create_invite(
     is_reusable: bool = False,
 ) -> Invite:
     inviter = await lock_group_as_inviter(session, group_id=group_id, user_id=user_id)
-    count_pending_invites = select(func.count()).where(filter_pending_invites(group_id, now))
-    if (await session.exec(count_pending_invites)).one() >= MAX_PENDING_INVITES_PER_GROUP:
+    count_statement = select(func.count()).where(build_pending_invite_condition(group_id, now))
+    if (await session.exec(count_statement)).one() >= MAX_PENDING_INVITES_PER_GROUP:
         raise ConflictError(
             "This group has too many pending invites, so cancel or resend one instead.",
             code="too_many_invites",
@@ -127,7 +128,7 @@ async def accept_invite(session: AsyncSession, *, token: str, user_id: UUID, now
     await execute(
         session,
         update(Invite)
-        .where(filter_pending_invites(group.id, now), ~col(Invite.is_reusable))
+        .where(build_pending_invite_condition(group.id, now), ~col(Invite.is_reusable))
         .where(col(Invite.email) == joiner_email)
         .values(state="accepted"),
     )
@@ -150,14 +151,12 @@ async def resend_invite(
     invite = await get_group_invite(session, group_id=group_id, invite_id=invite_id)
     if invite.get_state(now) != "pending":
         raise InviteNotValidError
-    wait_seconds = ceil((invite.last_sent_at + RESEND_INTERVAL - now).total_seconds())
-    if wait_seconds > 0:
-        wait_minutes = ceil(wait_seconds / 60)
-        unit = "minute" if wait_minutes == 1 else "minutes"
+    delay_seconds = ceil((invite.last_sent_at + RESEND_INTERVAL - now).total_seconds())
+    if delay_seconds > 0:
         raise RateLimitError(
-            f"You can resend this invite in {wait_minutes} {unit}.",
+            f"You can resend this invite in {format_delay(delay_seconds)}.",
             code="resend_too_soon",
-            retry_after_seconds=wait_seconds,
+            retry_after_seconds=delay_seconds,
         )
     invite.sent_count += 1
     invite.last_sent_at = now
@@ -184,7 +183,7 @@ async def cancel_pending_invites(
     session: AsyncSession, *, group_id: UUID, now: datetime, invited_by: UUID | None = None
 ) -> None:
     """Cancel the group's pending invites, or one inviter's. The group must be locked."""
-    statement = update(Invite).where(filter_pending_invites(group_id, now))
+    statement = update(Invite).where(build_pending_invite_condition(group_id, now))
     if invited_by is not None:
         statement = statement.where(col(Invite.invited_by) == invited_by)
     await execute(session, statement.values(state="cancelled"))

@@ -10,7 +10,11 @@ from nods.groups.models import Group, Membership
 from nods.groups.service import count_active_memberships
 from nods.invites.models import Invite
 from nods.invites.schemas import InviteLinkResponse, InvitePreview, InviteResponse
-from nods.invites.service import RESEND_INTERVAL, filter_pending_invites, get_invite_by_token
+from nods.invites.service import (
+    RESEND_INTERVAL,
+    build_pending_invite_condition,
+    get_invite_by_token,
+)
 from nods.users.models import User
 from nods.users.schemas import build_person
 
@@ -38,17 +42,19 @@ def build_invite(
     )
 
 
-async def describe_invite(
+async def get_invite_response(
     session: AsyncSession, invite: Invite, *, viewer: Member, now: datetime, public_url: str
 ) -> InviteResponse:
     inviter = await session.get_one(User, invite.invited_by)
     return build_invite(invite, inviter, viewer=viewer, now=now, public_url=public_url)
 
 
-async def describe_invite_link(
+async def get_invite_link_response(
     session: AsyncSession, invite: Invite, *, viewer: Member, now: datetime, public_url: str
 ) -> InviteLinkResponse:
-    response = await describe_invite(session, invite, viewer=viewer, now=now, public_url=public_url)
+    response = await get_invite_response(
+        session, invite, viewer=viewer, now=now, public_url=public_url
+    )
     url = f"{public_url}/invite/{invite.token}"
     return InviteLinkResponse(**dict(response), token=invite.token, url=url)
 
@@ -59,7 +65,7 @@ async def list_pending_invites(
     """Return the pending invites of the viewer's group, newest first."""
     rows = await session.exec(
         select(Invite, User)
-        .where(filter_pending_invites(viewer.group_id, now), Invite.invited_by == User.id)
+        .where(build_pending_invite_condition(viewer.group_id, now), Invite.invited_by == User.id)
         .order_by(col(Invite.created_at).desc(), col(Invite.id))
     )
     return [

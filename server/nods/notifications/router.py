@@ -9,10 +9,10 @@ from nods.groups.dependencies import CurrentMember
 from nods.notifications import service
 from nods.notifications.dispatcher import PushDispatcher
 from nods.notifications.schemas import (
-    MuteRequest,
     NotificationSettings,
-    PushTokenRequest,
-    UpdateNotificationSettingsRequest,
+    RegisterPushTokenBody,
+    SetMutedBody,
+    UpdateNotificationSettingsBody,
 )
 
 
@@ -33,7 +33,7 @@ router = APIRouter(tags=["notifications"], lifespan=run_push_dispatcher)
 
 @router.put("/me/push-token", status_code=204)
 async def register_push_token(
-    body: PushTokenRequest, caller: CurrentCaller, session: DbSession
+    body: RegisterPushTokenBody, caller: CurrentCaller, session: DbSession
 ) -> None:
     await service.register_push_token(
         session, caller=caller, device_id=body.device_id, token=body.token, platform=body.platform
@@ -49,14 +49,14 @@ async def get_notification_settings(
 
 @router.patch("/me/notification-settings")
 async def update_notification_settings(
-    body: UpdateNotificationSettingsRequest, caller: CurrentCaller, session: DbSession
+    body: UpdateNotificationSettingsBody, caller: CurrentCaller, session: DbSession
 ) -> NotificationSettings:
     await service.update_notification_settings(session, user_id=caller.user_id, changes=body)
     return await service.get_notification_settings(session, user_id=caller.user_id)
 
 
 @router.put("/groups/{group_id}/mute", status_code=204)
-async def set_group_muted(body: MuteRequest, member: CurrentMember, session: DbSession) -> None:
+async def set_group_muted(body: SetMutedBody, member: CurrentMember, session: DbSession) -> None:
     await service.set_group_muted(
         session, group_id=member.group_id, user_id=member.user_id, is_muted=body.is_muted
     )

@@ -8,7 +8,7 @@ from nods.schemas import Schema
 VISIBLE_ASCII_PATTERN = r"^[\x21-\x7e]+$"
 
 
-class PushTokenRequest(Schema):
+class RegisterPushTokenBody(Schema):
     device_id: Annotated[str, StringConstraints(max_length=128, pattern=VISIBLE_ASCII_PATTERN)]
     token: Annotated[str, StringConstraints(max_length=1024, pattern=VISIBLE_ASCII_PATTERN)]
     platform: Platform
@@ -20,11 +20,11 @@ class NotificationSettings(Schema):
     request_declined: bool
 
 
-class UpdateNotificationSettingsRequest(Schema):
+class UpdateNotificationSettingsBody(Schema):
     gift_received: StrictBool | None = None
     request_received: StrictBool | None = None
     request_declined: StrictBool | None = None
 
 
-class MuteRequest(Schema):
+class SetMutedBody(Schema):
     is_muted: StrictBool

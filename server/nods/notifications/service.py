@@ -15,7 +15,7 @@ from nods.events.service import build_user_event, publish_events
 from nods.groups.models import Membership
 from nods.notifications.gateway import Platform
 from nods.notifications.models import PushToken
-from nods.notifications.schemas import NotificationSettings, UpdateNotificationSettingsRequest
+from nods.notifications.schemas import NotificationSettings, UpdateNotificationSettingsBody
 from nods.users.models import User
 from nods.users.service import lock_current_user
 
@@ -63,7 +63,7 @@ async def get_notification_settings(
 
 
 async def update_notification_settings(
-    session: AsyncSession, *, user_id: UUID, changes: UpdateNotificationSettingsRequest
+    session: AsyncSession, *, user_id: UUID, changes: UpdateNotificationSettingsBody
 ) -> None:
     user = await lock_current_user(session, user_id=user_id)
     if changes.gift_received is not None:

@@ -39,9 +39,9 @@ def get_content_length(scope: Scope) -> int:
 
 
 class BodyLimitMiddleware:
-    """Refuses a body by its Content-Length before reading it, or once its chunks pass the limit.
+    """Rejects a body by its Content-Length before reading it, or once its chunks pass the limit.
 
-    Starlette has such a middleware, but its refusal is plain text rather than an API error.
+    Starlette has such a middleware, but its rejection is plain text rather than an API error.
     """
 
     def __init__(self, app: ASGIApp) -> None:

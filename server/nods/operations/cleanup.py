@@ -3,22 +3,21 @@ from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 
 from fastapi import FastAPI
-from sqlalchemy import func, select
 
+from nods.advisory_locks import try_lock_key
 from nods.auth.challenges import delete_expired_records
-from nods.auth.credentials_service import delete_expired_credentials
 from nods.context import AppContext, get_app_context
-from nods.database import execute
+from nods.credentials.service import delete_expired_credentials
 
 JOB_ID = "cleanup"
-TRY_JOB_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtextextended(f"job:{JOB_ID}", 0)))
+LOCK_KEY = f"job:{JOB_ID}"
 
 
 async def run_cleanup_job(context: AppContext) -> None:
     """Delete expired codes, sessions and credentials, unless another worker is doing so."""
     now = context.clock.now()
     async with context.database.open_transaction() as session:
-        if (await execute(session, TRY_JOB_LOCK)).scalar_one():
+        if await try_lock_key(session, LOCK_KEY):
             await delete_expired_credentials(session, now=now)
             await delete_expired_records(session, now=now)
 

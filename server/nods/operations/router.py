@@ -23,13 +23,13 @@ class HealthResponse(Schema):
 
 @router.get("/healthz")
 async def check_liveness() -> HealthResponse:
-    """Succeeds while the worker runs. Makes no database call."""
+    """Succeed while the worker runs. Make no database call."""
     return HealthResponse()
 
 
 @router.get("/readyz")
 async def check_readiness(session: DbSession) -> HealthResponse:
-    """Succeeds while the database answers."""
+    """Succeed while the database answers."""
     await execute(session, select(literal(1)))
     return HealthResponse()
 

@@ -13,7 +13,7 @@ router = APIRouter()
 
 @router.get("/.well-known/apple-app-site-association")
 async def get_apple_app_site_association(context: Context) -> dict[str, Any]:
-    """Lists no app until IOS_TEAM_ID is set."""
+    """List no app until IOS_TEAM_ID is set."""
     settings = context.settings
     app = {
         "appIDs": [f"{settings.ios_team_id}.{settings.ios_bundle_id}"],
@@ -24,7 +24,7 @@ async def get_apple_app_site_association(context: Context) -> dict[str, Any]:
 
 @router.get("/.well-known/assetlinks.json")
 async def get_android_asset_links(context: Context) -> list[dict[str, Any]]:
-    """Lists no app until ANDROID_CERT_FINGERPRINTS is set."""
+    """List no app until ANDROID_CERT_FINGERPRINTS is set."""
     fingerprints = context.settings.android_cert_fingerprints
     statement = {
         "relation": ["delegate_permission/common.handle_all_urls"],

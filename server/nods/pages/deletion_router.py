@@ -26,7 +26,7 @@ async def show_deletion_form(context: Context) -> HTMLResponse:
 async def send_deletion_code(
     client_address: ClientAddress, context: Context, email: Annotated[str, Form()] = ""
 ) -> HTMLResponse:
-    """Sends a code to any address, so that the page does not reveal who has an account."""
+    """Send a code to any address, so that the page does not reveal who has an account."""
     try:
         email = normalize_email(email)
         challenge_id = await send_code(

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 from fastapi.staticfiles import StaticFiles
 
-from nods.context import READ_METHODS, Context, DbSession
+from nods.context import READ_METHODS, Context, DbSession, Now
 from nods.invites.service import InviteNotFoundError
 from nods.invites.views import preview_invite
 from nods.ledger.allowance import MAX_GIVING_BALANCE, WEEKDAY_ALLOWANCE
@@ -24,12 +24,12 @@ router.mount("/static", StaticFiles(packages=[("nods", "static")]))
 
 
 @router.api_route("/invite/{token}", methods=PAGE_METHODS)
-async def show_invite_page(token: str, session: DbSession, context: Context) -> HTMLResponse:
+async def show_invite_page(
+    token: str, session: DbSession, context: Context, now: Now
+) -> HTMLResponse:
     settings = context.settings
     try:
-        invite = await preview_invite(
-            session, token=token, now=context.clock.now(), public_url=settings.public_url
-        )
+        invite = await preview_invite(session, token=token, now=now, public_url=settings.public_url)
     except InviteNotFoundError:
         return render_page("invite_not_valid.html", settings, status_code=404, app_url=APP_SCHEME)
     template_name = "invite.html" if invite.state == "pending" else "invite_not_valid.html"

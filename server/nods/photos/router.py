@@ -9,7 +9,7 @@ from nods.photos import service
 from nods.photos.converter import run_converter
 from nods.photos.images import MAX_UPLOAD_BYTES, PhotoTooLargeError
 from nods.photos.schemas import PhotoResponse
-from nods.responses import describe_file_response
+from nods.responses import build_file_responses
 from nods.users.schemas import build_photo_url
 
 PHOTO_UPLOAD_PATH = "/me/photo"
@@ -19,7 +19,7 @@ router = APIRouter(tags=["photos"])
 
 @router.put(PHOTO_UPLOAD_PATH)
 async def upload_photo(file: UploadFile, caller: DetachedCaller, context: Context) -> PhotoResponse:
-    """Takes JPEG, PNG, WebP, AVIF, GIF, BMP or TIFF, of at most 15 MB and 64 megapixels."""
+    """Accept JPEG, PNG, WebP, AVIF, GIF, BMP or TIFF, of at most 15 MB and 64 megapixels."""
     if (file.size or 0) > MAX_UPLOAD_BYTES:
         raise PhotoTooLargeError
     content = await run_image_task(run_converter, file.file)
@@ -35,7 +35,7 @@ async def delete_photo(caller: CurrentCaller, session: DbSession) -> PhotoRespon
 
 
 @router.get(
-    "/photos/{photo_id}", response_class=Response, responses=describe_file_response("image/jpeg")
+    "/photos/{photo_id}", response_class=Response, responses=build_file_responses("image/jpeg")
 )
 async def get_photo(photo_id: UUID, session: DbSession) -> Response:
     """Needs no sign-in, since the id is random."""

@@ -7,8 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from nods.database import execute
 from nods.errors import ForbiddenError
 from nods.events.service import build_group_event, publish_events
-from nods.groups.access import Member, get_member, require_admin
-from nods.groups.service import lock_group
+from nods.groups.access import Member
+from nods.groups.service import lock_group_as_admin
 from nods.rankings.schemas import LeaderboardEntry, LeaderboardPeriod, LeaderboardResponse
 from nods.rankings.weeks import get_first_instant, get_week_start
 from nods.users.schemas import build_photo_url
@@ -68,10 +68,9 @@ async def get_leaderboard(
 
 
 async def set_leaderboard_mode(
-    session: AsyncSession, *, group_id: UUID, user_id: UUID, leaderboard_on: bool
+    session: AsyncSession, *, group_id: UUID, admin_id: UUID, leaderboard_on: bool
 ) -> None:
-    group = await lock_group(session, group_id=group_id)
-    require_admin((await get_member(session, group_id=group_id, user_id=user_id)).role)
+    group = await lock_group_as_admin(session, group_id=group_id, admin_id=admin_id)
     if group.leaderboard_on != leaderboard_on:
         group.leaderboard_on = leaderboard_on
         await publish_events(session, build_group_event(group_id, "group_changed"))

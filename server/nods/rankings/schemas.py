@@ -10,7 +10,7 @@ from nods.schemas import Page, Schema
 LeaderboardPeriod = Literal["week", "all"]
 
 
-class LeaderboardModeRequest(Schema):
+class SetLeaderboardModeBody(Schema):
     leaderboard_on: StrictBool
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from nods.advisory_locks import lock_key
 from nods.database import execute
 from nods.events.service import build_group_event, publish_events
 from nods.groups.access import Member
@@ -31,7 +32,6 @@ PROGRESS_QUERY = """
 """
 SELECT_ALL_PROGRESS = text(PROGRESS_QUERY)
 SELECT_GROUP_PROGRESS = text(f"{PROGRESS_QUERY} AND groups.id = :group_id")
-LOCK_GROUP_TITLES = text("SELECT pg_advisory_xact_lock(hashtextextended(:lock_name, 0))")
 SELECT_WEEK_GIFTS = text("""
     SELECT from_user_id, to_user_id, amount FROM gifts
     WHERE group_id = :group_id AND created_at >= :since AND created_at < :until
@@ -102,7 +102,7 @@ async def award_week_titles(session: AsyncSession, *, week: DueWeek) -> None:
 
 async def award_group_titles(session: AsyncSession, *, group_id: UUID, now: datetime) -> None:
     """Award every due week of the group. A concurrent call waits, then finds nothing to do."""
-    await execute(session, LOCK_GROUP_TITLES, {"lock_name": f"weekly_titles:{group_id}"})
+    await lock_key(session, f"weekly_titles:{group_id}")
     while due_weeks := await list_due_weeks(session, group_id=group_id, now=now):
         await award_week_titles(session, week=due_weeks[0])
         # PostgreSQL delivers identical notifications of one transaction once.

@@ -37,7 +37,7 @@ def build_report_mail(report: ReportResponse, *, group: Group, to: str) -> Mail:
     return Mail(to=to, subject=subject, text="\n".join(lines))
 
 
-async def mail_next_report(context: AppContext) -> bool:
+async def send_next_report_mail(context: AppContext) -> bool:
     """Return whether a mail was sent.
 
     Postponing `mail_due_at` claims the report, so no lock or connection is held during SMTP.
@@ -75,6 +75,6 @@ async def mail_next_report(context: AppContext) -> bool:
     return True
 
 
-async def mail_due_reports(context: AppContext) -> None:
-    while await mail_next_report(context):
+async def send_due_report_mails(context: AppContext) -> None:
+    while await send_next_report_mail(context):
         pass

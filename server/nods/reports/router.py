@@ -5,11 +5,11 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, FastAPI
 
 from nods.auth.dependencies import CurrentCaller
-from nods.context import Context, DbSession, get_app_context
+from nods.context import Context, DbSession, Now, get_app_context
 from nods.groups.dependencies import CurrentAdmin
 from nods.reports import service, views
-from nods.reports.operator_mail import RETRY_INTERVAL, mail_due_reports
-from nods.reports.schemas import CreateReportRequest, ReportResponse, ResolveReportRequest
+from nods.reports.operator_mail import RETRY_INTERVAL, send_due_report_mails
+from nods.reports.schemas import CreateReportBody, ReportResponse, ResolveReportBody
 from nods.schemas import Page
 
 
@@ -17,7 +17,7 @@ from nods.schemas import Page
 async def schedule_report_mail_job(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
     context.scheduler.add_job(
-        mail_due_reports,
+        send_due_report_mails,
         "interval",
         seconds=RETRY_INTERVAL.total_seconds(),
         args=[context],
@@ -32,17 +32,16 @@ router = APIRouter(tags=["reports"], lifespan=schedule_report_mail_job)
 
 @router.post("/reports")
 async def create_report(
-    body: CreateReportRequest,
+    body: CreateReportBody,
     caller: CurrentCaller,
     session: DbSession,
     context: Context,
+    now: Now,
     background_tasks: BackgroundTasks,
 ) -> ReportResponse:
-    """Lists the report for the group's admins and mails it to the operator."""
-    report = await service.create_report(
-        session, reporter_id=caller.user_id, body=body, now=context.clock.now()
-    )
-    background_tasks.add_task(mail_due_reports, context)
+    """List the report for the group's admins and mail it to the operator."""
+    report = await service.create_report(session, reporter_id=caller.user_id, body=body, now=now)
+    background_tasks.add_task(send_due_report_mails, context)
     return await views.get_report(
         session, report_id=report.id, public_url=context.settings.public_url
     )
@@ -62,10 +61,11 @@ async def list_reports(
 @router.post("/groups/{group_id}/reports/{report_id}/resolve")
 async def resolve_report(
     report_id: UUID,
-    body: ResolveReportRequest,
+    body: ResolveReportBody,
     admin: CurrentAdmin,
     session: DbSession,
     context: Context,
+    now: Now,
 ) -> ReportResponse:
     await service.resolve_report(
         session,
@@ -73,7 +73,7 @@ async def resolve_report(
         report_id=report_id,
         admin_id=admin.user_id,
         action=body.action,
-        now=context.clock.now(),
+        now=now,
     )
     return await views.get_report(
         session, report_id=report_id, public_url=context.settings.public_url

@@ -14,14 +14,14 @@ Comment = Annotated[
 ]
 
 
-class CreateReportRequest(Schema):
+class CreateReportBody(Schema):
     group_id: UUID
     target_type: ReportTargetType
     target_id: UUID
     comment: Comment | None = None
 
 
-class ResolveReportRequest(Schema):
+class ResolveReportBody(Schema):
     action: ReportAction
 
 

@@ -5,16 +5,17 @@ from sqlalchemy import func, or_, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.administration.service import lock_group_as_admin, remove_former_member, remove_member
+from nods.administration.service import remove_former_member, remove_member
 from nods.database import execute
 from nods.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
 from nods.events.service import build_user_event, publish_events
 from nods.gifts.moderation import hide_gift
 from nods.groups.access import find_member, get_member
 from nods.groups.models import Membership
+from nods.groups.service import lock_group_as_admin
 from nods.ledger.models import Gift
 from nods.reports.models import Report
-from nods.reports.schemas import CreateReportRequest, ReportAction
+from nods.reports.schemas import CreateReportBody, ReportAction
 from nods.requests.models import GiftRequest
 from nods.users.service import lock_current_user
 
@@ -23,7 +24,7 @@ DAY = timedelta(days=1)
 
 
 async def get_reported_user_id(
-    session: AsyncSession, *, reporter_id: UUID, body: CreateReportRequest
+    session: AsyncSession, *, reporter_id: UUID, body: CreateReportBody
 ) -> UUID:
     """Return who is responsible for the target, which the reporter must be able to see."""
     group_id, target_id = body.group_id, body.target_id
@@ -78,7 +79,7 @@ async def publish_reports_changed(session: AsyncSession, *, group_id: UUID) -> N
 
 
 async def create_report(
-    session: AsyncSession, *, reporter_id: UUID, body: CreateReportRequest, now: datetime
+    session: AsyncSession, *, reporter_id: UUID, body: CreateReportBody, now: datetime
 ) -> Report:
     """Repeating an open report returns it, so that a retry is harmless."""
     await lock_current_user(session, user_id=reporter_id)

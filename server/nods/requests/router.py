@@ -18,7 +18,7 @@ from nods.requests.schemas import (
 router = APIRouter(tags=["requests"])
 
 
-async def read_request(
+async def get_visible_request(
     request_id: UUID, caller: CurrentCaller, session: DbSession, context: Context, now: Now
 ) -> GiftRequestResponse:
     return await views.get_request(
@@ -30,7 +30,7 @@ async def read_request(
     )
 
 
-VisibleRequest = Annotated[GiftRequestResponse, Depends(read_request)]
+VisibleRequest = Annotated[GiftRequestResponse, Depends(get_visible_request)]
 
 
 @router.get("/requests")
@@ -38,6 +38,7 @@ async def list_requests(
     caller: CurrentCaller,
     session: DbSession,
     context: Context,
+    now: Now,
     direction: Direction = "incoming",
     cursor: str | None = None,
 ) -> GiftRequestPage:
@@ -46,8 +47,8 @@ async def list_requests(
         session,
         viewer_id=caller.user_id,
         direction=direction,
-        cursor=views.Cursor.parse(cursor) if cursor else views.Cursor(),
-        now=context.clock.now(),
+        cursor=cursor,
+        now=now,
         public_url=context.settings.public_url,
     )
 
@@ -69,7 +70,7 @@ async def create_request(
         reason=body.reason,
         now=now,
     )
-    return await read_request(request.id, caller, session, context, now)
+    return await get_visible_request(request.id, caller, session, context, now)
 
 
 @router.get("/requests/{request_id}")
@@ -103,7 +104,7 @@ async def decline_request(
     request: VisibleRequest, caller: CurrentCaller, session: DbSession, context: Context, now: Now
 ) -> GiftRequestResponse:
     await service.decline_request(session, request=request, user_id=caller.user_id, now=now)
-    return await read_request(request.id, caller, session, context, now)
+    return await get_visible_request(request.id, caller, session, context, now)
 
 
 @router.post("/requests/{request_id}/cancel")
@@ -111,4 +112,4 @@ async def cancel_request(
     request: VisibleRequest, caller: CurrentCaller, session: DbSession, context: Context, now: Now
 ) -> GiftRequestResponse:
     await service.cancel_request(session, request=request, user_id=caller.user_id, now=now)
-    return await read_request(request.id, caller, session, context, now)
+    return await get_visible_request(request.id, caller, session, context, now)

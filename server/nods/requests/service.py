@@ -30,7 +30,7 @@ CLOSED_REQUEST_DETAILS: dict[RequestState, str] = {
 }
 
 
-def filter_open_requests(group_id: UUID, now: datetime) -> ColumnElement[bool]:
+def build_open_request_condition(group_id: UUID, now: datetime) -> ColumnElement[bool]:
     return and_(
         col(GiftRequest.group_id) == group_id,
         col(GiftRequest.state) == "open",
@@ -92,10 +92,10 @@ async def check_request_allowed(
         raise ConflictError("That person isn’t in this group.", code="recipient_not_member")
     if await session.get(Block, (payer_id, asker_id)) is not None:
         raise ForbiddenError("You can’t send a request to this person.", code="request_not_allowed")
-    count_open_requests = select(func.count()).where(
-        filter_open_requests(group_id, now), GiftRequest.from_user_id == asker_id
+    count_statement = select(func.count()).where(
+        build_open_request_condition(group_id, now), GiftRequest.from_user_id == asker_id
     )
-    if (await session.exec(count_open_requests)).one() >= MAX_OPEN_REQUESTS_PER_GROUP:
+    if (await session.exec(count_statement)).one() >= MAX_OPEN_REQUESTS_PER_GROUP:
         raise ConflictError(
             f"You already have {MAX_OPEN_REQUESTS_PER_GROUP} open requests in this group, "
             "so cancel one or wait for an answer.",
@@ -174,7 +174,7 @@ async def cancel_open_requests(
     session: AsyncSession, *, group_id: UUID, now: datetime, user_id: UUID | None = None
 ) -> None:
     """Cancel the group's open requests, or those to and from `user_id`, who must be locked."""
-    statement = update(GiftRequest).where(filter_open_requests(group_id, now))
+    statement = update(GiftRequest).where(build_open_request_condition(group_id, now))
     parties = (col(GiftRequest.from_user_id), col(GiftRequest.to_user_id))
     if user_id is not None:
         statement = statement.where(or_(*(party == user_id for party in parties)))

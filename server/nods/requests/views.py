@@ -1,16 +1,15 @@
 """Requests as their two parties see them. Nothing here writes."""
 
 import re
-from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Row, TextClause, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.database import execute
-from nods.errors import InvalidInputError, NotFoundError
+from nods.errors import InvalidCursorError, NotFoundError
 from nods.requests.models import get_request_state
 from nods.requests.schemas import Direction, GiftRequestPage, GiftRequestResponse
 from nods.users.schemas import build_person
@@ -70,22 +69,27 @@ COUNT_OPEN_REQUESTS = {
 }
 
 
-@dataclass(frozen=True)
-class Cursor:
+class Position(NamedTuple):
     """A position in a list that has the open requests first, each section newest first."""
 
-    is_open: bool = True
-    sequence_number: int = MAX_SEQUENCE_NUMBER
+    is_open: bool
+    sequence_number: int
 
-    @classmethod
-    def parse(cls, cursor: str) -> "Cursor":
-        match = CURSOR_PATTERN.fullmatch(cursor)
-        if match is None:
-            raise InvalidInputError(f"Invalid cursor: {cursor[:64]!r}.", code="invalid_cursor")
-        return cls(is_open=match[1] == "open", sequence_number=int(match[2]))
 
-    def __str__(self) -> str:
-        return f"{'open' if self.is_open else 'closed'}.{self.sequence_number}"
+START_POSITION = Position(is_open=True, sequence_number=MAX_SEQUENCE_NUMBER)
+
+
+def encode_cursor(position: Position) -> str:
+    return f"{'open' if position.is_open else 'closed'}.{position.sequence_number}"
+
+
+def decode_cursor(cursor: str | None) -> Position:
+    if not cursor:
+        return START_POSITION
+    match = CURSOR_PATTERN.fullmatch(cursor)
+    if match is None:
+        raise InvalidCursorError(cursor)
+    return Position(is_open=match[1] == "open", sequence_number=int(match[2]))
 
 
 def build_request(row: Row[Any], now: datetime, public_url: str) -> GiftRequestResponse:
@@ -121,27 +125,30 @@ async def list_requests(
     *,
     viewer_id: UUID,
     direction: Direction,
-    cursor: Cursor,
+    cursor: str | None,
     now: datetime,
     public_url: str,
 ) -> GiftRequestPage:
     """Incoming requests exclude those from people whom the viewer has blocked."""
+    position = decode_cursor(cursor)
     parameters = {"viewer_id": viewer_id, "now": now}
 
     async def read_section(statement: TextClause, before_sequence_number: int) -> list[Row[Any]]:
-        position = {"before_sequence_number": before_sequence_number}
-        return list(await execute(session, statement, parameters | position))
+        bound = {"before_sequence_number": before_sequence_number}
+        return list(await execute(session, statement, parameters | bound))
 
     open_count = (await execute(session, COUNT_OPEN_REQUESTS[direction], parameters)).scalar_one()
     rows = []
-    if cursor.is_open and open_count:
-        rows += await read_section(SELECT_OPEN_REQUESTS[direction], cursor.sequence_number)
+    if position.is_open and open_count:
+        rows += await read_section(SELECT_OPEN_REQUESTS[direction], position.sequence_number)
     if len(rows) <= PAGE_SIZE:
-        closed_position = MAX_SEQUENCE_NUMBER if cursor.is_open else cursor.sequence_number
-        rows += await read_section(SELECT_CLOSED_REQUESTS[direction], closed_position)
+        closed_bound = MAX_SEQUENCE_NUMBER if position.is_open else position.sequence_number
+        rows += await read_section(SELECT_CLOSED_REQUESTS[direction], closed_bound)
 
     items = [build_request(row, now, public_url) for row in rows[:PAGE_SIZE]]
     next_cursor = None
     if len(rows) > PAGE_SIZE:
-        next_cursor = str(Cursor(items[-1].state == "open", rows[PAGE_SIZE - 1].sequence_number))
+        next_cursor = encode_cursor(
+            Position(items[-1].state == "open", rows[PAGE_SIZE - 1].sequence_number)
+        )
     return GiftRequestPage(items=items, next_cursor=next_cursor, open_count=open_count)

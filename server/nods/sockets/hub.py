@@ -18,9 +18,9 @@ RESYNC_MESSAGE = json.dumps({"type": "resync"})
 
 class CloseCode(IntEnum):
     TRY_AGAIN_LATER = 1013
-    MALFORMED_GREETING = 4400
+    MALFORMED_AUTH_MESSAGE = 4400
     INVALID_SESSION = 4401
-    GREETING_TIMEOUT = 4408
+    AUTH_TIMEOUT = 4408
     TOO_MANY_SOCKETS = 4429
 
 
@@ -47,7 +47,7 @@ class Subscriber:
         return await asyncio.shield(self.close_code)
 
     def enqueue_message(self, message: str) -> None:
-        """Never blocks: a client that falls behind loses its backlog and is told to refetch."""
+        """Never blocks: a client that falls behind loses its backlog and gets a `resync` event."""
         if self.messages.full():
             self.discard_messages()
             self.messages.put_nowait(RESYNC_MESSAGE)

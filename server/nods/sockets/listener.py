@@ -37,7 +37,7 @@ async def _listen_with_reconnects(hub: EventHub, database_url: str) -> None:
         except Exception:
             logger.exception("event_listener_error")
         finally:
-            # A sign-out or removal could now go unheard, so every client must reconnect, which
+            # A sign-out or removal could now be missed, so every client must reconnect, which
             # checks its session and groups again.
             hub.is_listening.clear()
             hub.close_all_subscribers(CloseCode.TRY_AGAIN_LATER)

@@ -12,11 +12,11 @@ from nods.sockets.hub import CloseCode, SocketClosedError, Subscriber
 from nods.sockets.listener import run_event_hub
 from nods.sockets.service import open_subscription
 
-GREETING_TIMEOUT_SECONDS = 10
+AUTH_TIMEOUT_SECONDS = 10
 READY_MESSAGE = json.dumps({"type": "ready"})
 
 
-class Greeting(Schema):
+class AuthMessage(Schema):
     """The client's first message. A token in the URL would end up in access logs."""
 
     token: str = Field(max_length=2048)
@@ -47,12 +47,12 @@ async def stream_events(websocket: WebSocket, context: Context) -> None:
 
 async def receive_token(websocket: WebSocket) -> str:
     try:
-        async with asyncio.timeout(GREETING_TIMEOUT_SECONDS):
-            return Greeting.model_validate_json(await receive_message(websocket)).token
+        async with asyncio.timeout(AUTH_TIMEOUT_SECONDS):
+            return AuthMessage.model_validate_json(await receive_message(websocket)).token
     except TimeoutError as error:
-        raise SocketClosedError(CloseCode.GREETING_TIMEOUT) from error
+        raise SocketClosedError(CloseCode.AUTH_TIMEOUT) from error
     except ValidationError as error:
-        raise SocketClosedError(CloseCode.MALFORMED_GREETING) from error
+        raise SocketClosedError(CloseCode.MALFORMED_AUTH_MESSAGE) from error
 
 
 async def receive_message(websocket: WebSocket) -> str:

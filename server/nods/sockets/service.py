@@ -3,15 +3,13 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 from sqlalchemy.exc import DBAPIError
-from sqlmodel import select
 
 from nods.auth.models import AuthSession
 from nods.auth.sessions import Caller, decode_token
 from nods.context import AppContext
 from nods.database import PoolTimeoutError
 from nods.errors import UnauthorizedError
-from nods.groups.access import IS_ACTIVE_MEMBERSHIP
-from nods.groups.models import Membership
+from nods.groups.access import list_group_ids
 from nods.sockets.hub import CloseCode, EventHub, SocketClosedError, Subscriber
 
 
@@ -41,15 +39,10 @@ async def open_subscription(
 
 async def read_session_and_groups(
     context: AppContext, caller: Caller
-) -> tuple[AuthSession | None, list[UUID]]:
+) -> tuple[AuthSession | None, set[UUID]]:
     try:
         async with context.database.open_read_session() as session:
             auth_session = await session.get(AuthSession, caller.session_id)
-            group_ids = await session.exec(
-                select(Membership.group_id).where(
-                    IS_ACTIVE_MEMBERSHIP, Membership.user_id == caller.user_id
-                )
-            )
-            return auth_session, list(group_ids)
+            return auth_session, await list_group_ids(session, user_id=caller.user_id)
     except (DBAPIError, PoolTimeoutError) as error:
         raise SocketClosedError(CloseCode.TRY_AGAIN_LATER) from error

@@ -44,7 +44,7 @@ async def lock_users(session: AsyncSession, *, user_ids: Iterable[UUID]) -> dict
 
 
 async def lock_current_user(session: AsyncSession, *, user_id: UUID) -> User:
-    """Lock the caller's row, refusing an account deleted since the request was authenticated."""
+    """Lock the caller's row, rejecting an account deleted since the request was authenticated."""
     user = (await lock_users(session, user_ids=[user_id]))[user_id]
     if user.deleted_at is not None:
         raise UnauthorizedError

@@ -47,7 +47,7 @@ def encode_png(image: Image.Image) -> bytes:
 
 
 def draw_gradient(size: tuple[int, int], start: Color, end: Color) -> Image.Image:
-    """Draws a gradient from `start` at the top left to `end` at the bottom right."""
+    """Draw a gradient from `start` at the top left to `end` at the bottom right."""
     vertical = Image.linear_gradient("L")
     diagonal = Image.blend(vertical, vertical.transpose(Image.Transpose.TRANSPOSE), 0.5)
     return ImageOps.colorize(diagonal.resize(size, Image.Resampling.BILINEAR), start, end)
@@ -104,7 +104,7 @@ def draw_strip(tier: Tier, scale: int) -> Image.Image:
 
 @cache
 def render_pass_images(tier: Tier) -> dict[str, bytes]:
-    """Returns the PNG files of a pass by file name. The result is shared: do not mutate it."""
+    """Return the PNG files of a pass by file name. The result is shared: do not mutate it."""
     images = {}
     for scale, suffix in PASS_SCALE_SUFFIXES.items():
         images[f"icon{suffix}.png"] = encode_png(draw_icon(tier, scale))
@@ -114,7 +114,7 @@ def render_pass_images(tier: Tier) -> dict[str, bytes]:
 
 
 def draw_qr_panel(text: str, size: int) -> Image.Image:
-    """Draws the QR code centered on a white square, with a whole number of pixels per module."""
+    """Draw the QR code centered on a white square, with a whole number of pixels per module."""
     code = qrcode.QRCode(border=4)
     code.add_data(text)
     code.box_size = size // len(code.get_matrix())

@@ -99,7 +99,7 @@ def build_voided_content() -> dict[str, Any]:
 def build_pkpass(
     *, identity: PassIdentity, card: Card | None, signer: PassSigner, now: datetime
 ) -> bytes:
-    """Returns the signed archive. The pass is voided if `card` is None."""
+    """Return the signed archive. The pass is voided if `card` is None."""
     tier: Tier = card.tier if card else "Member"
     palette = TIER_PALETTES[tier]
     pass_json = {

@@ -3,10 +3,10 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI, Response
 
-from nods.context import AppContext, Context, DbSession, get_app_context
+from nods.context import AppContext, Context, DbSession, Now, get_app_context
 from nods.groups.dependencies import CurrentMember
 from nods.imaging import run_image_task
-from nods.responses import describe_file_response
+from nods.responses import build_file_responses
 from nods.wallet import service
 from nods.wallet.artwork import render_card_picture
 from nods.wallet.card import Card
@@ -25,25 +25,23 @@ from nods.wallet.web_service_router import router as web_service_router
 
 
 @asynccontextmanager
-async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def attach_pass_signer(app: FastAPI) -> AsyncIterator[None]:
     app.state.pass_signer = load_pass_signer(get_app_context(app).settings)
     yield
 
 
-router = APIRouter(tags=["wallet"], lifespan=run_lifespan)
+router = APIRouter(tags=["wallet"], lifespan=attach_pass_signer)
 router.include_router(web_service_router)
 
 
 @router.post("/groups/{group_id}/wallet-pass")
 async def create_wallet_links(
-    member: CurrentMember, session: DbSession, signer: OptionalSigner, context: Context
+    member: CurrentMember, session: DbSession, signer: OptionalSigner, context: Context, now: Now
 ) -> WalletLinks:
     wallet_pass = await service.get_or_create_pass(
         session, group_id=member.group_id, user_id=member.user_id
     )
-    token = encode_download_token(
-        wallet_pass.serial_number, settings=context.settings, now=context.clock.now()
-    )
+    token = encode_download_token(wallet_pass.serial_number, settings=context.settings, now=now)
     base_url = f"{context.settings.public_url}/wallet/downloads/{token}"
     return WalletLinks(
         pass_url=f"{base_url}/card.pkpass" if signer else None, image_url=f"{base_url}/card.png"
@@ -68,7 +66,7 @@ async def load_download(context: AppContext, token: str) -> tuple[WalletPass, Ca
 @router.get(
     "/wallet/downloads/{token}/card.pkpass",
     response_class=Response,
-    responses=describe_file_response(PKPASS_MEDIA_TYPE),
+    responses=build_file_responses(PKPASS_MEDIA_TYPE),
 )
 async def download_pass(token: str, signer: Signer, context: Context) -> Response:
     wallet_pass, card = await load_download(context, token)
@@ -78,7 +76,7 @@ async def download_pass(token: str, signer: Signer, context: Context) -> Respons
 @router.get(
     "/wallet/downloads/{token}/card.png",
     response_class=Response,
-    responses=describe_file_response("image/png"),
+    responses=build_file_responses("image/png"),
 )
 async def download_card_picture(token: str, context: Context) -> Response:
     _, card = await load_download(context, token)

@@ -17,5 +17,5 @@ class UpdatablePasses(Schema):
     last_updated: str = Field(description="An opaque tag, sent back as `passesUpdatedSince`.")
 
 
-class WalletLog(Schema):
+class WalletLogBody(Schema):
     logs: list[str]

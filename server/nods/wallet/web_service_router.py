@@ -9,12 +9,12 @@ from fastapi import APIRouter, Depends, Header, Path, Query, Response
 
 from nods.context import Context, DbSession, Now
 from nods.errors import NotFoundError
-from nods.responses import describe_file_response
+from nods.responses import build_file_responses
 from nods.wallet import service
 from nods.wallet.dependencies import Signer
 from nods.wallet.pkpass import PKPASS_MEDIA_TYPE
 from nods.wallet.responses import build_pass_response
-from nods.wallet.schemas import UpdatablePasses, WalletLog
+from nods.wallet.schemas import UpdatablePasses, WalletLogBody
 
 REGISTRATION_PATH = "/wallet/v1/devices/{device_id}/registrations/{pass_type}/{serial_number}"
 MAX_LOGGED_MESSAGE_COUNT = 5
@@ -80,13 +80,14 @@ async def list_updatable_passes(
     device_id: DeviceId,
     session: DbSession,
     context: Context,
+    now: Now,
     previous_tag: Annotated[str | None, Query(alias="passesUpdatedSince")] = None,
 ) -> UpdatablePasses | Response:
     passes = await service.list_device_passes(
         session,
         device_id=device_id,
         public_url=context.settings.public_url,
-        now=context.clock.now(),
+        now=now,
     )
     if not passes.serial_numbers or passes.last_updated == previous_tag:
         return Response(status_code=204)
@@ -97,10 +98,14 @@ async def list_updatable_passes(
     "/wallet/v1/passes/{pass_type}/{serial_number}",
     dependencies=KNOWN_PASS_TYPE,
     response_class=Response,
-    responses=describe_file_response(PKPASS_MEDIA_TYPE),
+    responses=build_file_responses(PKPASS_MEDIA_TYPE),
 )
 async def get_latest_pass(
-    serial_number: UUID, signer: Signer, context: Context, authorization: Authorization = ""
+    serial_number: UUID,
+    signer: Signer,
+    context: Context,
+    now: Now,
+    authorization: Authorization = "",
 ) -> Response:
     """Never answers 304. The pass is voided once its holder is no longer in the group."""
     async with context.database.open_read_session() as session:
@@ -111,13 +116,13 @@ async def get_latest_pass(
             session,
             wallet_pass=wallet_pass,
             public_url=context.settings.public_url,
-            now=context.clock.now(),
+            now=now,
         )
     return await build_pass_response(context, wallet_pass=wallet_pass, card=card, signer=signer)
 
 
 @router.post("/wallet/v1/log", response_class=Response)
-async def log_wallet_messages(body: WalletLog) -> None:
+async def log_wallet_messages(body: WalletLogBody) -> None:
     for message in body.logs[:MAX_LOGGED_MESSAGE_COUNT]:
         redacted_message = LONG_IDENTIFIER.sub("[redacted]", message)
         logger.info("wallet_log", message=redacted_message[:MAX_LOGGED_MESSAGE_LENGTH])

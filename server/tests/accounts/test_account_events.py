@@ -12,7 +12,7 @@ from tests.sockets.client import connect_socket, receive_close_code
         ("PATCH", "/me", {"appLock": True}, set()),
     ],
 )
-def test_other_members_are_told_only_of_visible_changes(
+def test_other_members_get_events_only_for_visible_changes(
     api, ann, bo, group_id, method, path, body, expected_event_types
 ):
     with connect_socket(api, ann) as socket:
@@ -21,7 +21,7 @@ def test_other_members_are_told_only_of_visible_changes(
         assert set(socket.receive_event_types()) == expected_event_types
 
 
-def test_other_sessions_are_told_of_a_setting_change(api, ann):
+def test_other_sessions_get_an_event_for_a_setting_change(api, ann):
     with connect_socket(api, api.start_session(ann.id)) as socket:
         ann.patch("/me", json={"appLock": True})
 

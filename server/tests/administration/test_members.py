@@ -20,14 +20,14 @@ def get_roles(viewer, group_id):
     return {member["userId"]: member["role"] for member in members}
 
 
-def test_admin_hands_over_the_role(ann, bo, cy, group_id):
+def test_admin_transfers_the_role(ann, bo, cy, group_id):
     set_role(ann, group_id, bo, "admin")
     set_role(bo, group_id, ann, "member")
 
     assert get_roles(cy, group_id) == {ann.id: "member", bo.id: "admin", cy.id: "member"}
 
 
-def test_last_admin_cannot_step_down(ann, group_id):
+def test_last_admin_cannot_be_demoted(ann, group_id):
     assert_error(set_role(ann, group_id, ann, "member"), 409, "last_admin")
 
 

@@ -1,16 +1,13 @@
 import os
 import subprocess
 import sys
-from pathlib import Path
 
 import pytest
 
 from dev.databases import replace_database_name
 from nods.audit.checks import PARAMETERS, find_mismatches
 from tests.actions import create_request, leave_group, pay_request
-from tests.helpers import get_json
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
+from tests.helpers import SERVER_DIRECTORY, get_json
 
 
 @pytest.fixture(autouse=True)

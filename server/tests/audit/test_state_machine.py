@@ -22,7 +22,7 @@ def test_random_histories_keep_the_ledger_exact(api, random_seed):
 
 
 def test_every_action_of_the_machine_can_succeed(api):
-    """Rules accept refusals, so one that was always refused would otherwise go unnoticed."""
+    """Rules accept rejections, so one that was always rejected would otherwise not be detected."""
     machine = LedgerMachine(api)
     admin_and_first_member, admin_and_outsider = (0, 0, 0), (0, 0, 2)
     steps = [
@@ -50,4 +50,4 @@ def test_every_action_of_the_machine_can_succeed(api):
         machine.check_audit()
         machine.check_balances()
 
-    assert machine.refused_actions == []
+    assert machine.rejected_actions == []

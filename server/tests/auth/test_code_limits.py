@@ -6,19 +6,19 @@ from tests.auth.sign_in_steps import request_code, sign_in, start_challenge, ver
 from tests.helpers import assert_error, run_concurrently
 
 
-def use_up_daily_codes(api):
+def exhaust_daily_codes(api):
     for index in range(30):
         start_challenge(api, address=f"203.0.113.{index}")
 
 
-def use_up_daily_attempts(api):
+def exhaust_daily_attempts(api):
     for index in range(4):
         challenge = start_challenge(api, address=f"203.0.113.{index}")
         for _ in range(5):
             assert_error(verify_code(api, challenge.id, challenge.wrong_code), 422, "wrong_code")
 
 
-def test_second_code_within_30_seconds_is_refused_with_the_delay(api):
+def test_second_code_within_30_seconds_is_rejected_with_the_delay(api):
     request_code(api)
     api.clock.advance(seconds=12)
 
@@ -35,7 +35,7 @@ def test_concurrent_requests_send_one_code(api):
     assert len(api.mailer.sent) == 1
 
 
-def test_eleventh_code_within_an_hour_is_refused(api):
+def test_eleventh_code_within_an_hour_is_rejected(api):
     for _ in range(10):
         start_challenge(api)
         api.clock.advance(minutes=1)
@@ -74,7 +74,7 @@ def test_ipv6_addresses_count_by_network(api, first_address, second_address, exp
 
 
 def test_one_email_gets_30_codes_a_day(api):
-    use_up_daily_codes(api)
+    exhaust_daily_codes(api)
 
     assert_error(request_code(api), 429, "too_many_codes")
 
@@ -98,7 +98,7 @@ def test_concurrent_guesses_get_five_attempts_and_void_the_code(api):
 
 
 def test_one_email_gets_20_wrong_attempts_a_day(api):
-    use_up_daily_attempts(api)
+    exhaust_daily_attempts(api)
     challenge = start_challenge(api)
 
     response = verify_code(api, challenge.id, challenge.code)
@@ -107,15 +107,15 @@ def test_one_email_gets_20_wrong_attempts_a_day(api):
     assert_error(response, 429, "too_many_attempts", expected_detail)
 
 
-@pytest.mark.parametrize("use_up_limit", [use_up_daily_codes, use_up_daily_attempts])
-def test_daily_limit_lifts_after_a_day(api, use_up_limit):
+@pytest.mark.parametrize("use_up_limit", [exhaust_daily_codes, exhaust_daily_attempts])
+def test_daily_limit_resets_after_a_day(api, use_up_limit):
     use_up_limit(api)
     api.clock.advance(days=1)
 
     assert sign_in(api)["token"]
 
 
-@pytest.mark.parametrize("use_up_limit", [use_up_daily_codes, use_up_daily_attempts])
+@pytest.mark.parametrize("use_up_limit", [exhaust_daily_codes, exhaust_daily_attempts])
 def test_stranger_cannot_lock_out_a_known_address(api, use_up_limit):
     sign_in(api)
     api.clock.advance(days=2)

@@ -4,6 +4,7 @@ import jwt
 import pytest
 
 from tests.helpers import assert_error
+from tests.sockets.client import connect_socket, receive_close_code
 
 
 @pytest.fixture(params=["/groups", "/groups/{group_id}/feed"])
@@ -49,3 +50,26 @@ def test_sign_out_keeps_the_users_other_sessions(api, ann, path):
     ann.post("/auth/sign-out")
 
     assert other_session.get(path).status_code == 200
+
+
+def start_later_sessions(api, user, session_count):
+    api.clock.advance(seconds=1)
+    for _ in range(session_count):
+        api.start_session(user.id)
+
+
+def test_twenty_first_session_revokes_the_oldest(api, ann):
+    start_later_sessions(api, ann, 19)
+    assert ann.get("/me").status_code == 200
+
+    start_later_sessions(api, ann, 1)
+
+    assert_error(ann.get("/me"), 401, "not_signed_in")
+    assert api.count_rows("auth_sessions") == 20
+
+
+def test_session_revoked_by_the_limit_loses_its_socket(api, ann):
+    with connect_socket(api, ann) as socket:
+        start_later_sessions(api, ann, 20)
+
+        assert receive_close_code(socket.websocket) == 4401

@@ -39,7 +39,7 @@ def test_email_case_and_surrounding_spaces_name_one_account(api):
         "a" * 300 + "@b.co",
     ],
 )
-def test_invalid_email_is_refused(api, email):
+def test_invalid_email_is_rejected(api, email):
     assert_error(request_code(api, email), 422, "invalid_email", "Enter a valid email address.")
 
 
@@ -67,7 +67,7 @@ def test_spaces_in_a_pasted_code_are_ignored(api):
     assert response.status_code == 200
 
 
-def test_wrong_code_is_refused_and_creates_no_user(api):
+def test_wrong_code_is_rejected_and_creates_no_user(api):
     challenge = start_challenge(api)
 
     assert_error(verify_code(api, challenge.id, challenge.wrong_code), 422, "wrong_code")

@@ -43,5 +43,5 @@ def test_user_from_no_shared_group_is_not_found(api, ann, outsider):
     assert_error(ann.put(f"/me/blocks/{outsider.id}"), 404, "member_not_found")
 
 
-def test_blocking_oneself_is_refused(ann):
+def test_blocking_oneself_is_rejected(ann):
     assert_error(ann.put(f"/me/blocks/{ann.id}"), 422, "self_block")

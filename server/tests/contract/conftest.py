@@ -16,7 +16,7 @@ from tests.wallet.helpers import build_wallet_settings, create_links
 
 
 @dataclass
-class World:
+class Dataset:
     """One group with one of everything, and for each of CALLERS the values that refer to it."""
 
     api: Api
@@ -76,7 +76,7 @@ def create_shared_records(api, admin, other_member, group_id):
     }
 
 
-def create_world(api):
+def create_dataset(api):
     actors = {caller: api.create_user() for caller in CALLERS if caller != "signed_out"}
     admin, other_member = actors["admin"], api.create_user()
     group_id = api.create_group(admin, actors["member"], actors["former_member"], other_member)
@@ -100,15 +100,15 @@ def create_world(api):
         }
         for caller in CALLERS
     }
-    return World(api, actors, values, dump_tables(api.settings.database_url))
+    return Dataset(api, actors, values, dump_tables(api.settings.database_url))
 
 
 @pytest.fixture(scope="session")
-def shared_world(shared_api):
+def shared_dataset(shared_api):
     delete_all_rows(shared_api.connection)
     shared_api.clock.fixed_time = START_TIME
     shared_api.mailer.is_failing = False
-    return create_world(shared_api)
+    return create_dataset(shared_api)
 
 
 @pytest.fixture(scope="session")
@@ -118,11 +118,11 @@ def contract_pass_signer(tmp_path_factory):
 
 
 @pytest.fixture
-def world(api, shared_world, contract_pass_signer, monkeypatch):
+def dataset(api, shared_dataset, contract_pass_signer, monkeypatch):
     # The same users write in every test, and the clock is fixed.
     rate_limiter = WriteRateLimiter(api.settings.max_writes_per_minute)
     state = api.client.app.state
     monkeypatch.setattr(state, "context", replace(api.context, write_rate_limiter=rate_limiter))
     monkeypatch.setattr(state, "pass_signer", contract_pass_signer)
-    shared_world.restore_tables()
-    return shared_world
+    shared_dataset.restore_tables()
+    return shared_dataset

@@ -1,6 +1,6 @@
 """Every HTTP route: a valid request, and the status that each kind of caller gets for it.
 
-Strings are templates for the values that the `world` fixture holds for the caller.
+Strings are templates for the values that the `dataset` fixture holds for the caller.
 """
 
 from dataclasses import dataclass, field
@@ -23,7 +23,7 @@ class Route:
     query: dict = field(default_factory=dict)
     headers: dict = field(default_factory=dict)
     form: dict | None = None
-    # Values for path parameters that are not the world's value of the same name.
+    # Values for path parameters that are not the dataset's value of the same name.
     path_values: dict = field(default_factory=dict)
     has_photo: bool = False
 

@@ -6,7 +6,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from nods.audit.checks import find_mismatches
+from nods.audit.checks import run_checks
 from tests.contract.calls import get_part_templates
 from tests.contract.routes import ROUTES
 
@@ -82,23 +82,23 @@ def assert_no_server_error(response, description):
         assert len(response.json()["detail"]) < 500, description
 
 
-def assert_value_is_handled(world, route, part, name, value):
-    call = world.build_call(route, "admin")
+def assert_value_is_handled(dataset, route, part, name, value):
+    call = dataset.build_call(route, "admin")
     call.parts[part][name] = value
     description = f"{route.name} with {part}.{name}={value!a:.80}"
-    response = call.send(world.api.client)
+    response = call.send(dataset.api.client)
     assert_no_server_error(response, description)
     if response.is_success and call.method != "GET":
-        assert find_mismatches(world.api.settings.database_url) == [], description
-        # Otherwise a used key or a reached limit would refuse the next value before it is stored.
-        world.restore_tables()
+        assert run_checks(dataset.api.connection) == [], description
+        # Otherwise a used key or a reached limit would reject the next value before it is stored.
+        dataset.restore_tables()
 
 
 @pytest.mark.parametrize("route", ROUTES_WITH_FIELDS, ids=lambda route: route.name)
-def test_extreme_value_in_each_field(world, route):
+def test_extreme_value_in_each_field(dataset, route):
     for part, name in list_fields(route):
         for value in EXTREME_VALUES.get(part, EXTREME_TEXTS):
-            assert_value_is_handled(world, route, part, name, value)
+            assert_value_is_handled(dataset, route, part, name, value)
 
 
 @settings(
@@ -109,19 +109,19 @@ def test_extreme_value_in_each_field(world, route):
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 @given(route=st.sampled_from(ROUTES_WITH_FIELDS), data=st.data())
-def test_generated_value_in_any_field(world, route, data):
+def test_generated_value_in_any_field(dataset, route, data):
     part, name = data.draw(st.sampled_from(list_fields(route)))
     value = data.draw(STRATEGIES.get(part, TEXTS))
 
-    assert_value_is_handled(world, route, part, name, value)
+    assert_value_is_handled(dataset, route, part, name, value)
 
 
 @pytest.mark.parametrize("content_type", CONTENT_TYPES)
-def test_malformed_body_on_every_route(world, content_type):
+def test_malformed_body_on_every_route(dataset, content_type):
     for route in ROUTES_WITH_BODIES:
         for body in MALFORMED_BODIES:
-            call = world.build_call(route, "admin")
-            response = call.send(world.api.client, raw_body=body, content_type=content_type)
+            call = dataset.build_call(route, "admin")
+            response = call.send(dataset.api.client, raw_body=body, content_type=content_type)
             assert_no_server_error(response, f"{route.name} with body={body!a:.80}")
 
 
@@ -133,12 +133,12 @@ def test_malformed_bearer_token_is_not_signed_in(api, token):
 
 
 def test_malformed_first_socket_message_closes_the_socket(api):
-    greetings = [json.dumps({"token": value}) for value in EXTREME_VALUES["json"]]
+    auth_messages = [json.dumps({"token": value}) for value in EXTREME_VALUES["json"]]
     close_codes = set()
 
-    for greeting in [*greetings, "", "{", "[" * 20_000]:
+    for auth_message in [*auth_messages, "", "{", "[" * 20_000]:
         with api.client.websocket_connect("/events") as websocket:
-            websocket.send_text(greeting)
+            websocket.send_text(auth_message)
             close_codes.add(websocket.receive()["code"])
 
     assert close_codes == {4400, 4401}

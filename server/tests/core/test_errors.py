@@ -63,7 +63,7 @@ def test_protocol_error_omits_secret_values(api, body):
 
 
 @pytest.mark.parametrize("content", [b"{", b"[]", b'{"name": "Ok", "timeZone": "\\ud800"}'])
-def test_malformed_body_is_refused(ann, content):
+def test_malformed_body_is_rejected(ann, content):
     response = ann.post("/groups", content=content, headers={"Content-Type": "application/json"})
 
     assert_error(response, 422, "invalid_request")
@@ -85,7 +85,7 @@ def test_unreachable_database_answers_503_to_reads_and_writes(api, ann, bo, grou
             assert_error(user.give(group_id, bo), 503, "service_unavailable")
 
 
-def test_writes_over_the_limit_are_refused_until_the_minute_ends(
+def test_writes_over_the_limit_are_rejected_until_the_minute_ends(
     api, ann, bo, group_id, database_url
 ):
     with connect_to_other_app(api, ann, database_url, max_writes_per_minute=2) as user:
@@ -101,7 +101,7 @@ def test_writes_over_the_limit_are_refused_until_the_minute_ends(
         assert user.give(group_id, bo).status_code == 200
 
 
-def test_write_limit_spares_reads_and_other_users(api, ann, bo, group_id, database_url):
+def test_write_limit_excludes_reads_and_other_users(api, ann, bo, group_id, database_url):
     with connect_to_other_app(api, ann, database_url, max_writes_per_minute=1) as user:
         user.give(group_id, bo)
 

@@ -10,7 +10,7 @@ from fastapi.testclient import TestClient
 from dev.fakes import FakeClock
 from nods.app import create_app
 from nods.mail import Mail, MailError, SmtpMailer
-from tests.helpers import build_settings, get_json
+from tests.helpers import assert_error, build_settings, get_json
 
 
 class SmtpHandler(StreamRequestHandler):
@@ -56,6 +56,11 @@ def test_code_sent_through_smtp_signs_in(api, database_url, smtp_server):
 
     assert get_json(response)["user"]["email"] == message["To"] == "ann@example.com"
     assert code in message.get_body(["html"]).get_content()
+
+
+@pytest.mark.parametrize("email", ["=?utf-8?q?bo?=@example.com", "=?utf-8?q?a=0ab?=@example.com"])
+def test_address_that_a_mail_header_would_decode_is_rejected(api, email):
+    assert_error(api.client.post("/auth/code", json={"email": email}), 422, "invalid_email")
 
 
 def test_line_break_in_subject_adds_no_header(smtp_server):

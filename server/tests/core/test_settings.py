@@ -21,7 +21,7 @@ def test_production_settings_have_no_default(monkeypatch):
 @pytest.mark.parametrize(
     "secret_key", ["0123456789abcdef", "ab" * 32, "CHANGE_ME_before_deploying_to_production"]
 )
-def test_weak_secret_key_is_refused_without_being_shown(secret_key):
+def test_weak_secret_key_is_rejected_without_being_shown(secret_key):
     with pytest.raises(ValidationError, match="SECRET_KEY must be") as error:
         build_settings(DATABASE_URL, secret_key=secret_key)
 
@@ -41,9 +41,15 @@ def test_public_url_loses_its_trailing_slash():
     assert settings.public_url == "https://nods.example"
 
 
-def test_public_url_without_a_scheme_is_refused():
+def test_public_url_without_a_scheme_is_rejected():
     with pytest.raises(ValidationError, match=r"PUBLIC_URL .* got 'nods\.example'"):
         build_settings(DATABASE_URL, public_url="nods.example")
+
+
+@pytest.mark.parametrize("suffix", ["/nods", "?a=b", "#top"])
+def test_public_url_that_is_not_an_origin_is_rejected(suffix):
+    with pytest.raises(ValidationError, match="PUBLIC_URL"):
+        build_settings(DATABASE_URL, public_url=f"https://nods.example{suffix}")
 
 
 def test_representation_hides_the_database_password():

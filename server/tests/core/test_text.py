@@ -39,7 +39,7 @@ def test_valid_text_is_trimmed_and_composed(text, expected_text):
     ],
     ids=ascii,
 )
-def test_invalid_text_is_refused(text, expected_code):
+def test_invalid_text_is_rejected(text, expected_code):
     with pytest.raises(InvalidInputError) as error:
         normalize_name(text)
 

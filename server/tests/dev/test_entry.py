@@ -2,7 +2,6 @@ import os
 import socket
 import subprocess
 import sys
-from pathlib import Path
 from types import SimpleNamespace
 
 import psutil
@@ -10,6 +9,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.app import build_dev_settings, create_dev_app, get_public_host
+from tests.helpers import SERVER_DIRECTORY
 
 
 @pytest.fixture(scope="module")
@@ -58,7 +58,7 @@ def test_public_host_skips_loopback_and_virtual_interfaces(monkeypatch):
 def test_unreachable_database_is_reported_in_one_line(tmp_path):
     result = subprocess.run(
         [sys.executable, "-m", "dev"],
-        cwd=Path(__file__).parents[2],
+        cwd=SERVER_DIRECTORY,
         env=os.environ | {"DATABASE_URL": f"postgresql:///nods?host={tmp_path}"},
         capture_output=True,
         text=True,

@@ -18,7 +18,7 @@ def main():
     started_at = time.monotonic()
     report = run_fault_scenario(**options)
     duration = {"duration_seconds": round(time.monotonic() - started_at)}
-    for name, value in (options | report.figures | duration).items():
+    for name, value in (options | report.metrics | duration).items():
         print(f"{name:<28}{value:>8,}")
     for failure in report.failures:
         print(failure)

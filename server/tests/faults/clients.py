@@ -14,7 +14,7 @@ from nods.groups.service import add_member, create_group
 from nods.users.service import create_user
 
 GROUP_COUNT = 4
-# In a full run, some members' 500N then runs out, so refusals are exercised too.
+# In a full run, some members' 500N then runs out, so rejections are exercised too.
 MAX_AMOUNT = 11
 REQUEST_TIMEOUT_SECONDS = 10
 RETRY_DELAY_SECONDS = 0.2
@@ -32,13 +32,13 @@ class Outcomes:
     """Gifts are identified by their reason, which is unique to each."""
 
     references_by_reason: dict[str, str] = field(default_factory=dict)
-    refused_reasons: set[str] = field(default_factory=set)
+    rejected_reasons: set[str] = field(default_factory=set)
     unexpected_responses: list[str] = field(default_factory=list)
     retry_counts: Counter = field(default_factory=Counter)
 
     @property
-    def settled_count(self):
-        return len(self.references_by_reason) + len(self.refused_reasons)
+    def completed_count(self):
+        return len(self.references_by_reason) + len(self.rejected_reasons)
 
 
 async def create_population(settings, user_count):
@@ -109,6 +109,6 @@ async def send_gift(client, body, outcomes):
     if response.status_code == 200:
         outcomes.references_by_reason[reason] = response.json()["gift"]["ref"]
         return
-    outcomes.refused_reasons.add(reason)
+    outcomes.rejected_reasons.add(reason)
     if "insufficient_balance" not in response.text:
         outcomes.unexpected_responses.append(f"{response.status_code} {response.text}")

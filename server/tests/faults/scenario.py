@@ -38,7 +38,7 @@ RECOVERY_TIMEOUT_SECONDS = 120
 
 @dataclass(frozen=True)
 class FaultReport:
-    figures: dict[str, int]
+    metrics: dict[str, int]
     failures: list[str]
 
 
@@ -71,8 +71,8 @@ class FaultRun:
     async def wait_for_all_workers(self):
         await wait_until(lambda: len(list_serving_workers(self.server)) == WORKER_COUNT)
 
-    async def wait_for_settled_gifts(self, gift_count):
-        await wait_until(lambda: self.outcomes.settled_count >= gift_count)
+    async def wait_for_completed_gifts(self, gift_count):
+        await wait_until(lambda: self.outcomes.completed_count >= gift_count)
 
     async def kill_worker(self):
         await wait_until(lambda: list_serving_workers(self.server))
@@ -96,9 +96,9 @@ class FaultRun:
         self.http_proxy.response_drop_rate = HTTP_DROP_RATE
         self.database_proxy.response_drop_rate = DATABASE_DROP_RATE
         for index in range(fault_count):
-            await self.wait_for_settled_gifts(gift_count * (index + 1) // (fault_count + 1))
+            await self.wait_for_completed_gifts(gift_count * (index + 1) // (fault_count + 1))
             await faults[index % len(faults)]()
-        await self.wait_for_settled_gifts(gift_count)
+        await self.wait_for_completed_gifts(gift_count)
         self.http_proxy.response_drop_rate = self.database_proxy.response_drop_rate = 0
 
     async def run_client(self, user_id, gift_count):
@@ -140,10 +140,10 @@ class FaultRun:
             while json.loads(await websocket.recv())["type"] != "group_changed":
                 pass
 
-    def collect_figures(self):
+    def collect_metrics(self):
         return {
             "acknowledged_gifts": len(self.outcomes.references_by_reason),
-            "refused_gifts": len(self.outcomes.refused_reasons),
+            "rejected_gifts": len(self.outcomes.rejected_reasons),
             **self.fault_counts,
             "cut_database_connections": self.database_proxy.cut_connection_count,
             "dropped_database_responses": self.database_proxy.dropped_response_count,
@@ -205,7 +205,7 @@ async def run_on_database(database_url, *, client_count, gift_count, fault_count
         await run.wait_for_all_workers()
         await run.send_gifts_under_faults(gift_count, fault_count)
         await run.wait_for_recovery()
-    return FaultReport(run.collect_figures(), find_failures(database_url, run.outcomes))
+    return FaultReport(run.collect_metrics(), find_failures(database_url, run.outcomes))
 
 
 def run_fault_scenario(**options):

@@ -34,7 +34,7 @@ def test_batch_with_one_non_member_makes_no_gift(api, ann, bo, outsider, group_i
     assert api.count_rows("gifts") == 0
 
 
-def test_batch_with_a_repeated_recipient_is_refused(ann, bo, group_id):
+def test_batch_with_a_repeated_recipient_is_rejected(ann, bo, group_id):
     assert_error(give_batch(ann, group_id, [bo.id, bo.id]), 422, "duplicate_recipient")
 
 
@@ -47,7 +47,7 @@ def test_one_key_covers_the_whole_batch(api, ann, bo, cy, group_id):
 
 def test_batch_of_20_is_accepted(api, ann):
     group_id = api.create_group(ann)
-    api.add_filler_members(group_id, 20)
+    api.insert_members(group_id, 20)
     rows = api.run_sql("SELECT id::text FROM users WHERE id <> %s", ann.id)
 
     receipt = get_json(give_batch(ann, group_id, [row["id"] for row in rows], 1))
@@ -56,7 +56,7 @@ def test_batch_of_20_is_accepted(api, ann):
 
 
 @pytest.mark.parametrize("recipient_count", [0, 21])
-def test_batch_size_outside_limits_is_refused(ann, bo, group_id, recipient_count):
+def test_batch_size_outside_limits_is_rejected(ann, bo, group_id, recipient_count):
     response = give_batch(ann, group_id, [bo.id] * recipient_count)
 
     assert_error(response, 422, "invalid_recipient_count", "Choose from 1 to 20 people.")

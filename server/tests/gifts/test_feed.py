@@ -8,7 +8,7 @@ def get_reasons(page):
 
 
 @pytest.fixture
-def give_numbered(api, ann, bo, group_id):
+def send_numbered_gifts(api, ann, bo, group_id):
     """Give Bo one gift per number, all at the same instant."""
     api.update_membership(group_id, ann, giving_balance=500)
 
@@ -31,8 +31,8 @@ def test_feed_is_ordered_by_time_newest_first(api, ann, bo, group_id):
     assert get_reasons(ann.get_feed(group_id)) == ["Later", "Earlier"]
 
 
-def test_exactly_one_page_has_no_cursor(ann, group_id, give_numbered):
-    give_numbered(range(30))
+def test_exactly_one_page_has_no_cursor(ann, group_id, send_numbered_gifts):
+    send_numbered_gifts(range(30))
 
     page = ann.get_feed(group_id)
 
@@ -40,10 +40,12 @@ def test_exactly_one_page_has_no_cursor(ann, group_id, give_numbered):
 
 
 @pytest.mark.parametrize("filters", [{}, {"direction": "given"}, {"searchText": "gift"}])
-def test_gifts_arriving_between_pages_cause_no_repeat_or_gap(ann, group_id, give_numbered, filters):
-    give_numbered(range(33))
+def test_gifts_arriving_between_pages_cause_no_repeat_or_gap(
+    ann, group_id, send_numbered_gifts, filters
+):
+    send_numbered_gifts(range(33))
     first_page = ann.get_feed(group_id, **filters)
-    give_numbered(range(33, 36))
+    send_numbered_gifts(range(33, 36))
 
     second_page = ann.get_feed(group_id, cursor=first_page["nextCursor"], **filters)
 
@@ -54,7 +56,7 @@ def test_gifts_arriving_between_pages_cause_no_repeat_or_gap(ann, group_id, give
 
 
 @pytest.mark.parametrize("cursor", ["x", "1_", "-1_1", "9" * 20 + "_1", "1_" + "9" * 19, "\x00"])
-def test_malformed_cursor_is_refused_by_name(ann, group_id, cursor):
+def test_malformed_cursor_is_rejected_by_name(ann, group_id, cursor):
     response = ann.get(f"/groups/{group_id}/feed", params={"cursor": cursor})
 
     assert_error(response, 422, "invalid_cursor")

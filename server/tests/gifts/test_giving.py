@@ -23,7 +23,7 @@ def test_acceptance_check_3_gift_moves_balances_and_appears_in_feed(api, ann, bo
     assert re.fullmatch(r"G-[0-9A-HJKMNP-TV-Z]{8}", receipt["gift"]["ref"])
 
 
-def test_gift_above_balance_is_refused_and_changes_nothing(api, ann, bo, group_id):
+def test_gift_above_balance_is_rejected_and_changes_nothing(api, ann, bo, group_id):
     response = ann.give(group_id, bo, 21)
 
     assert_error(response, 409, "insufficient_balance", "Not enough Nods to give")
@@ -100,15 +100,15 @@ def test_allowance_lost_to_the_cap_is_not_credited_after_spending(api, ann, bo, 
     assert ann.get_group(group_id)["givingBalance"] == 400
 
 
-def test_gift_to_oneself_is_refused(ann, group_id):
+def test_gift_to_oneself_is_rejected(ann, group_id):
     assert_error(ann.give(group_id, ann), 422, "self_gift")
 
 
-def test_gift_to_non_member_is_refused(ann, outsider, group_id):
+def test_gift_to_non_member_is_rejected(ann, outsider, group_id):
     assert_error(ann.give(group_id, outsider), 409, "recipient_not_member")
 
 
-def test_gift_to_former_member_is_refused(api, ann, bo, group_id):
+def test_gift_to_former_member_is_rejected(api, ann, bo, group_id):
     api.update_membership(group_id, bo, state="left")
 
     assert_error(ann.give(group_id, bo), 409, "recipient_not_member")
@@ -125,7 +125,7 @@ def test_gift_in_deleted_group_is_not_found(api, ann, bo, group_id):
 
 
 @pytest.mark.parametrize("amount", [0, -5, 101, 2.5, "5", True, None, 10**30])
-def test_invalid_amount_is_refused(ann, bo, group_id, amount):
+def test_invalid_amount_is_rejected(ann, bo, group_id, amount):
     response = ann.give(group_id, bo, amount)
 
     assert_error(response, 422, "invalid_amount", "Enter a whole amount from 1 to 100.")
@@ -135,7 +135,7 @@ def test_reason_of_280_emoji_is_accepted(ann, bo, group_id):
     assert get_json(ann.give(group_id, bo, 1, "🎉" * 280))["gift"]["reason"] == "🎉" * 280
 
 
-def test_reason_of_281_emoji_is_refused(ann, bo, group_id):
+def test_reason_of_281_emoji_is_rejected(ann, bo, group_id):
     response = ann.give(group_id, bo, 1, "🎉" * 281)
 
     assert_error(response, 422, "text_too_long", "The reason can be at most 280 characters.")
@@ -166,7 +166,7 @@ def test_database_rejects_changes_to_gifts(api, ann, bo, group_id, statement):
         api.run_sql(statement)
 
 
-def test_unknown_recipient_id_is_refused(ann, group_id):
+def test_unknown_recipient_id_is_rejected(ann, group_id):
     body = {"groupId": group_id, "toUserId": str(uuid4()), "amount": 1, "reason": "Thanks"}
 
     response = ann.post("/gifts", json=body, headers={"Idempotency-Key": "key"})

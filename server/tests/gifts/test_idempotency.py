@@ -29,7 +29,7 @@ def test_retry_succeeds_after_the_recipient_has_left(api, ann, bo, group_id):
     assert get_json(ann.give(group_id, bo, key="key"))["gift"] == gift
 
 
-def test_key_with_another_body_is_refused(ann, bo, group_id):
+def test_key_with_another_body_is_rejected(ann, bo, group_id):
     ann.give(group_id, bo, 5, key="key")
 
     assert_error(ann.give(group_id, bo, 6, key="key"), 422, "idempotency_key_reused")
@@ -42,13 +42,13 @@ def test_key_is_scoped_to_its_user(api, ann, bo, cy, group_id):
     assert api.count_rows("gifts") == 2
 
 
-def test_refused_gift_leaves_its_key_unused(ann, bo, group_id):
+def test_rejected_gift_leaves_its_key_unused(ann, bo, group_id):
     ann.give(group_id, bo, 21, key="key")
 
     assert get_json(ann.give(group_id, bo, 5, key="key"))["givingBalance"] == 15
 
 
-def test_missing_key_is_refused_by_name(ann, bo, group_id):
+def test_missing_key_is_rejected_by_name(ann, bo, group_id):
     body = {"groupId": group_id, "toUserId": bo.id, "amount": 1, "reason": "Thanks"}
 
     response = ann.post("/gifts", json=body)

@@ -52,7 +52,7 @@ def test_removing_a_reaction_twice_keeps_other_members_reactions(bo, cy, gift_id
     assert body == {"reactions": [{"emoji": "👏", "count": 1, "hasReacted": False}]}
 
 
-def test_emoji_outside_the_set_is_refused(bo, gift_id):
+def test_emoji_outside_the_set_is_rejected(bo, gift_id):
     assert_error(set_reaction(bo, gift_id, "👎"), 422, "invalid_request")
 
 

@@ -43,7 +43,7 @@ def test_creator_is_the_admin_with_the_starting_allowance(ann):
         ("A" * 41, "text_too_long", "The group name can be at most 40 characters."),
     ],
 )
-def test_name_outside_limits_is_refused(ann, name, expected_code, expected_detail):
+def test_name_outside_limits_is_rejected(ann, name, expected_code, expected_detail):
     assert_error(create_group(ann, name), 422, expected_code, expected_detail)
 
 
@@ -53,7 +53,7 @@ def test_zone_names_that_phones_report_are_accepted(ann, time_zone):
 
 
 @pytest.mark.parametrize("time_zone", ["", "Mars/Olympus", "Europe", "localtime"])
-def test_unknown_zone_is_refused(ann, time_zone):
+def test_unknown_zone_is_rejected(ann, time_zone):
     assert_error(create_group(ann, time_zone=time_zone), 422, "invalid_request")
 
 
@@ -107,7 +107,7 @@ def test_group_shows_its_latest_gift(ann, bo, cy, group_id):
 
 
 def test_group_previews_three_of_its_members(api, ann, group_id):
-    api.add_filler_members(group_id, 4)
+    api.insert_members(group_id, 4)
 
     group = ann.get_group(group_id)
 

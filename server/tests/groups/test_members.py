@@ -1,26 +1,12 @@
 from functools import partial
-from uuid import UUID
 
 from nods.errors import ConflictError
-from nods.groups.service import end_membership, find_membership, lock_group
-from nods.users.service import lock_users
+from tests.actions import leave_group, set_role
 from tests.helpers import get_json, run_concurrently
 
 
 def list_members(user, group_id):
     return get_json(user.get(f"/groups/{group_id}/members"))["items"]
-
-
-def leave_group(api, group_id, user):
-    async def end_user_membership(session):
-        group = await lock_group(session, group_id=UUID(group_id))
-        await lock_users(session, user_ids=[UUID(user.id)])
-        membership = await find_membership(session, group_id=group.id, user_id=UUID(user.id))
-        end_membership(
-            session, group=group, membership=membership, state="left", now=api.clock.now()
-        )
-
-    api.run_service(end_user_membership)
 
 
 def test_members_are_sorted_without_case_or_accents(api, ann, group_id):
@@ -42,7 +28,7 @@ def test_member_entry_has_no_email(ann, bo, group_id):
 
 
 def test_former_member_is_not_listed(api, ann, bo, cy, group_id):
-    leave_group(api, group_id, bo)
+    leave_group(bo, group_id)
 
     assert [member["userId"] for member in list_members(ann, group_id)] == [ann.id, cy.id]
 
@@ -57,7 +43,7 @@ def test_last_thanked_at_counts_only_the_viewers_gifts(ann, bo, cy, group_id):
 
 
 def test_member_limit_is_exact_under_concurrency(api, group_id):
-    api.add_filler_members(group_id, 495)
+    api.insert_members(group_id, 495)
 
     def join_group(user):
         try:
@@ -82,7 +68,8 @@ def test_joining_twice_changes_nothing(api, ann, group_id):
 def test_rejoining_restores_balances_without_the_days_away(api, ann, bo, group_id):
     bo.give(group_id, ann, 7)
     api.clock.advance(days=1)
-    leave_group(api, group_id, ann)
+    set_role(ann, group_id, bo, "admin")
+    leave_group(ann, group_id).raise_for_status()
     api.clock.advance(days=7)
 
     api.add_member(group_id, ann)

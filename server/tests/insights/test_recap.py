@@ -96,7 +96,7 @@ def test_blocked_member_is_not_suggested(ann, bo, cy, group_id):
 
 
 def test_large_group_gets_a_limited_selection_that_changes_weekly(api, ann, group_id):
-    api.add_filler_members(group_id, 200)
+    api.insert_members(group_id, 200)
 
     first_ids = list_suggested_ids(ann, group_id)
     api.clock.advance(weeks=1)

@@ -144,7 +144,7 @@ def test_joining_by_any_link_accepts_the_invite_for_that_email(api, ann, outside
 
 
 def test_member_limit_is_exact_under_concurrency(api, ann, group_id):
-    api.add_filler_members(group_id, 495)
+    api.insert_members(group_id, 495)
     invite = create_invite(ann, group_id, reusable=True)
     users = [api.create_user() for _ in range(5)]
 
@@ -155,7 +155,7 @@ def test_member_limit_is_exact_under_concurrency(api, ann, group_id):
 
 
 def test_full_group_leaves_the_invite_pending(api, ann, outsider, group_id):
-    api.add_filler_members(group_id, 497)
+    api.insert_members(group_id, 497)
     invite = create_invite(ann, group_id)
 
     assert_error(accept_invite(outsider, invite), 409, "group_full")

@@ -61,7 +61,7 @@ def test_blank_email_is_no_email(ann, group_id):
     assert create_invite(ann, group_id, email="  ")["email"] is None
 
 
-def test_malformed_email_is_refused(ann, group_id):
+def test_malformed_email_is_rejected(ann, group_id):
     response = ann.post("/invites", json={"groupId": group_id, "email": "dee@"})
 
     assert_error(response, 422, "invalid_email", "Enter a valid email address.")
@@ -78,7 +78,7 @@ def test_resend_returns_the_same_link_and_restarts_the_14_days(api, ann, bo, gro
     assert resent["canResendAt"] == "2027-01-26T13:00:00Z"
 
 
-def test_resend_within_an_hour_says_when(api, ann, group_id):
+def test_resend_within_an_hour_reports_the_delay(api, ann, group_id):
     invite = create_invite(ann, group_id)
     api.clock.advance(minutes=18)
 
@@ -99,14 +99,14 @@ def test_one_of_several_concurrent_resends_succeeds(api, ann, bo, cy, group_id):
     assert get_status_codes(responses) == [200, 429, 429]
 
 
-def test_resend_does_not_revive_an_expired_invite(api, ann, group_id):
+def test_resend_does_not_reactivate_an_expired_invite(api, ann, group_id):
     invite = create_invite(ann, group_id)
     api.clock.advance(days=14)
 
     assert_error(resend_invite(ann, group_id, invite), 409, "invite_not_valid")
 
 
-def test_cancelled_invite_admits_nobody(api, ann, bo, outsider, group_id):
+def test_cancelled_invite_cannot_be_accepted(api, ann, bo, outsider, group_id):
     invite = create_invite(ann, group_id, reusable=True)
 
     cancel_invite(bo, group_id, invite)
@@ -158,7 +158,7 @@ def test_invite_racing_its_inviters_removal_is_never_left_pending(api, ann, grou
         assert list_invites(ann, group_id) == []
 
 
-def test_admin_only_mode_refuses_create_and_resend_by_members(api, ann, bo, group_id):
+def test_admin_only_mode_rejects_create_and_resend_by_members(api, ann, bo, group_id):
     invite = create_invite(bo, group_id)
     api.clock.advance(hours=1)
     ann.patch(f"/groups/{group_id}", json={"invitesAdminOnly": True})

@@ -65,7 +65,7 @@ def test_token_ends_when_its_session_expires(api, ann, bo, group_id):
 
 
 @pytest.mark.parametrize("token", ["", "with space", "\x00", "a" * 1025])
-def test_malformed_token_is_refused(bo, token):
+def test_malformed_token_is_rejected(bo, token):
     assert register_token(bo, token).status_code == 422
 
 

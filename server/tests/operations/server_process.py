@@ -6,15 +6,13 @@ import re
 import subprocess
 import sys
 from contextlib import contextmanager
-from pathlib import Path
 from queue import Queue
 from threading import Thread
 
 import httpx
 
-from tests.helpers import PUBLIC_URL, SECRET_KEY
+from tests.helpers import PUBLIC_URL, SECRET_KEY, SERVER_DIRECTORY
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
 COMMAND = [sys.executable, "-m", "uvicorn", "nods.main:app", "--host", "127.0.0.1", "--port", "0"]
 TIMEOUT_SECONDS = 60
 

@@ -21,19 +21,19 @@ def test_body_over_the_limit_changes_nothing(ann):
     assert get_json(ann.get("/me"))["displayName"] == "Ann Lee"
 
 
-def test_chunked_body_over_the_limit_is_refused(ann):
+def test_chunked_body_over_the_limit_is_rejected(ann):
     chunks = iter([build_body(MAX_BODY_BYTES), b" "])
 
     assert_error(ann.patch("/me", content=chunks, headers=JSON_HEADERS), 413, "body_too_large")
 
 
-def test_declared_length_is_refused_without_reading_the_body(ann):
+def test_declared_length_is_rejected_without_reading_the_body(ann):
     headers = JSON_HEADERS | {"Content-Length": str(10**12)}
 
     assert_error(ann.patch("/me", content=b"{}", headers=headers), 413, "body_too_large")
 
 
-def test_form_over_the_limit_is_refused(api):
+def test_form_over_the_limit_is_rejected(api):
     response = api.client.post("/delete-account", data={"email": "a" * MAX_BODY_BYTES})
 
     assert_error(response, 413, "body_too_large")

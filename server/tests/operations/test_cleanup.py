@@ -1,6 +1,6 @@
 import pytest
 
-from nods.operations.cleanup import JOB_ID, run_cleanup_job
+from nods.operations.cleanup import JOB_ID, LOCK_KEY, run_cleanup_job
 
 TABLE_NAMES = ["challenges", "auth_sessions", "device_credentials"]
 
@@ -19,11 +19,11 @@ def test_only_expired_rows_are_deleted(api, ann, elapsed_days, expected_row_coun
     assert [api.count_rows(name) for name in TABLE_NAMES] == expected_row_counts
 
 
-def test_job_yields_to_a_worker_that_holds_the_lock(api, ann):
+def test_job_is_skipped_while_another_worker_holds_the_lock(api, ann):
     api.clock.advance(days=90)
 
     with api.connection.transaction():
-        api.run_sql("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", f"job:{JOB_ID}")
+        api.run_sql("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", LOCK_KEY)
         api.client.portal.call(run_cleanup_job, api.context)
 
     assert api.count_rows("auth_sessions") == 1

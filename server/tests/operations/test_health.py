@@ -11,15 +11,15 @@ def unavailable_database(api, database_url, monkeypatch):
     monkeypatch.setattr(api.context.database, "open_read_session", database.open_read_session)
 
 
-def test_ready_while_the_database_answers(api):
+def test_readiness_check_passes_while_the_database_answers(api):
     assert get_json(api.client.get("/readyz")) == {"status": "ok"}
 
 
-def test_not_ready_without_the_database(api, unavailable_database):
+def test_readiness_check_fails_without_the_database(api, unavailable_database):
     assert_error(api.client.get("/readyz"), 503, "service_unavailable")
 
 
-def test_alive_without_the_database(api, unavailable_database):
+def test_liveness_check_passes_without_the_database(api, unavailable_database):
     assert get_json(api.client.get("/healthz")) == {"status": "ok"}
 
 

@@ -7,10 +7,9 @@ import pytest
 from prometheus_client.parser import text_string_to_metric_families
 from websockets.sync.client import connect
 
-from tests.helpers import assert_error, get_json
+from tests.helpers import SERVER_DIRECTORY, assert_error, get_json
 from tests.operations.server_process import (
     COMMAND,
-    SERVER_DIRECTORY,
     TIMEOUT_SECONDS,
     build_environment,
     run_server,
@@ -145,7 +144,7 @@ def test_shutdown_completes_the_request_in_flight(environment, user):
     assert get_json(user.get("/me"))["displayName"] == "Saved during shutdown"
 
 
-def test_startup_refuses_a_weak_secret_key(environment):
+def test_startup_rejects_a_weak_secret_key(environment):
     result = run_until_exit(environment | {"SECRET_KEY": "hunter2"})
 
     assert result.returncode != 0
@@ -153,7 +152,7 @@ def test_startup_refuses_a_weak_secret_key(environment):
     assert "hunter2" not in result.stdout + result.stderr
 
 
-def test_startup_refuses_metrics_without_a_shared_directory(database_url):
+def test_startup_rejects_metrics_without_a_shared_directory(database_url):
     result = run_until_exit(build_environment(database_url, METRICS_TOKEN=METRICS_TOKEN))
 
     assert result.returncode != 0

@@ -65,12 +65,12 @@ def test_photo_of_exactly_64_megapixels_is_accepted(ann):
 
 
 @pytest.mark.parametrize("side", [8001, 10_000, 60_000])
-def test_too_many_pixels_are_refused_before_decoding(ann, side):
+def test_too_many_pixels_are_rejected_before_decoding(ann, side):
     assert_error(upload_photo(ann, build_png_header(side, side)), 422, "photo_too_many_pixels")
 
 
 @pytest.mark.parametrize("size", [MAX_UPLOAD_BYTES + 1, 2 * MAX_UPLOAD_BYTES])
-def test_file_over_15_megabytes_is_refused(ann, size):
+def test_file_over_15_megabytes_is_rejected(ann, size):
     response = upload_photo(ann, bytes(size))
 
     assert_error(
@@ -92,7 +92,7 @@ def test_file_over_15_megabytes_is_refused(ann, size):
     ],
     ids=["empty", "pdf", "svg", "eps", "heic"],
 )
-def test_unsupported_file_is_refused(ann, content):
+def test_unsupported_file_is_rejected(ann, content):
     assert_error(upload_photo(ann, content), 422, "photo_not_an_image")
 
 

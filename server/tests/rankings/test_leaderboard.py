@@ -21,11 +21,11 @@ def ranked_group_id(ann, group_id):
     return group_id
 
 
-def test_leaderboard_is_refused_until_an_admin_turns_it_on(ann, group_id):
+def test_leaderboard_is_rejected_until_an_admin_turns_it_on(ann, group_id):
     assert_error(ann.get(f"/groups/{group_id}/leaderboard"), 403, "leaderboard_off")
 
 
-def test_leaderboard_is_refused_again_once_turned_off(ann, bo, ranked_group_id):
+def test_leaderboard_is_rejected_again_once_turned_off(ann, bo, ranked_group_id):
     group = get_json(set_mode(ann, ranked_group_id, False))
 
     assert group["leaderboardOn"] is False

@@ -1,6 +1,6 @@
 import pytest
 
-from nods.reports.operator_mail import RETRY_INTERVAL, mail_due_reports
+from nods.reports.operator_mail import RETRY_INTERVAL, send_due_report_mails
 from nods.reports.service import MAX_REPORTS_PER_DAY
 from tests.actions import accept_invite, create_invite, create_request, leave_group, preview_invite
 from tests.helpers import assert_error, get_json, run_concurrently
@@ -111,7 +111,7 @@ def test_failed_mail_is_sent_once_by_the_retry_job(api, cy, gift_id, send_report
 
     for _ in range(2):
         api.clock.advance(seconds=RETRY_INTERVAL.total_seconds())
-        api.client.portal.call(mail_due_reports, api.context)
+        api.client.portal.call(send_due_report_mails, api.context)
 
     assert len(api.mailer.sent) == 1
 

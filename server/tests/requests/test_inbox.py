@@ -63,7 +63,7 @@ def test_pages_have_no_repeat_and_no_gap(api, ann, bo, open_count):
 
 
 @pytest.mark.parametrize("cursor", ["junk", "open.", "closed.-1", "open." + "9" * 30, "\x00"])
-def test_malformed_cursor_is_refused(ann, cursor):
+def test_malformed_cursor_is_rejected(ann, cursor):
     assert_error(ann.get("/requests", params={"cursor": cursor}), 422, "invalid_cursor")
 
 

@@ -36,16 +36,16 @@ def test_new_request_is_open_for_seven_days(ann, bo, group_id):
     }
 
 
-def test_request_from_oneself_is_refused(ann, group_id):
+def test_request_from_oneself_is_rejected(ann, group_id):
     assert_error(send_request(ann, group_id, ann), 422, "self_request")
 
 
-def test_request_to_a_non_member_is_refused(ann, outsider, group_id):
+def test_request_to_a_non_member_is_rejected(ann, outsider, group_id):
     assert_error(send_request(ann, group_id, outsider), 409, "recipient_not_member")
 
 
 @pytest.mark.parametrize("amount", [0, 101, 1.5, "5", True])
-def test_invalid_amount_is_refused(ann, bo, group_id, amount):
+def test_invalid_amount_is_rejected(ann, bo, group_id, amount):
     assert_error(send_request(ann, group_id, bo, amount=amount), 422, "invalid_amount")
 
 

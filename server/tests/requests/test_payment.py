@@ -62,7 +62,7 @@ def test_insufficient_balance_leaves_the_request_open(ann, bo, group_id):
     assert get_request(bo, request)["state"] == "open"
 
 
-def test_cancelled_request_says_so_and_debits_nothing(ann, bo, group_id, gift_request):
+def test_cancelled_request_is_rejected_without_a_debit(ann, bo, group_id, gift_request):
     cancel_request(ann, gift_request)
 
     response = pay_request(bo, gift_request)

@@ -60,7 +60,7 @@ def test_gift_event_carries_the_feed_item(open_socket, ann, bo, cy, group_id):
     assert socket.receive_events() == [{"type": "gift_created", "groupId": group_id, "gift": gift}]
 
 
-def test_refused_gift_publishes_nothing(open_socket, ann, bo, group_id):
+def test_rejected_gift_publishes_nothing(open_socket, ann, bo, group_id):
     socket = open_socket(bo)
 
     assert ann.give(group_id, bo, 21).status_code == 409

@@ -6,43 +6,43 @@ from nods.sockets.hub import MAX_SOCKETS_PER_USER
 from tests.sockets.client import connect_socket, receive_close_code
 
 
-def send_greeting(api, greeting):
-    """Return the code with which the server closes a socket that sends `greeting` first."""
+def send_auth_message(api, auth_message):
+    """Return the code with which the server closes a socket that sends `auth_message` first."""
     with api.client.websocket_connect("/events") as websocket:
-        websocket.send_json(greeting)
+        websocket.send_json(auth_message)
         return receive_close_code(websocket)
 
 
-def test_invalid_token_is_refused(api):
-    assert send_greeting(api, {"token": "not.a.token"}) == 4401
+def test_invalid_token_is_rejected(api):
+    assert send_auth_message(api, {"token": "not.a.token"}) == 4401
 
 
-def test_revoked_token_is_refused(api, ann):
+def test_revoked_token_is_rejected(api, ann):
     ann.post("/auth/sign-out")
 
-    assert send_greeting(api, {"token": ann.token}) == 4401
+    assert send_auth_message(api, {"token": ann.token}) == 4401
 
 
-def test_expired_token_is_refused(api, ann):
+def test_expired_token_is_rejected(api, ann):
     api.clock.advance(days=SESSION_LIFETIME.days)
 
-    assert send_greeting(api, {"token": ann.token}) == 4401
+    assert send_auth_message(api, {"token": ann.token}) == 4401
 
 
-@pytest.mark.parametrize("greeting", [{}, [], None, {"token": 5}, {"token": "a" * 5000}])
-def test_malformed_greeting_is_refused(api, greeting):
-    assert send_greeting(api, greeting) == 4400
+@pytest.mark.parametrize("auth_message", [{}, [], None, {"token": 5}, {"token": "a" * 5000}])
+def test_malformed_auth_message_is_rejected(api, auth_message):
+    assert send_auth_message(api, auth_message) == 4400
 
 
-def test_binary_greeting_is_refused(api):
+def test_binary_auth_message_is_rejected(api):
     with api.client.websocket_connect("/events") as websocket:
         websocket.send_bytes(b"\xff")
 
         assert receive_close_code(websocket) == 4400
 
 
-def test_token_in_the_url_does_not_replace_the_greeting(api, ann, monkeypatch):
-    monkeypatch.setattr(router, "GREETING_TIMEOUT_SECONDS", 0)
+def test_token_in_the_url_does_not_replace_the_auth_message(api, ann, monkeypatch):
+    monkeypatch.setattr(router, "AUTH_TIMEOUT_SECONDS", 0)
 
     with api.client.websocket_connect(f"/events?token={ann.token}") as websocket:
         assert receive_close_code(websocket) == 4408
@@ -85,7 +85,7 @@ def test_sockets_per_user_are_limited(api, open_socket, ann, bo):
     for _ in range(MAX_SOCKETS_PER_USER):
         open_socket(ann)
 
-    assert send_greeting(api, {"token": ann.token}) == 4429
+    assert send_auth_message(api, {"token": ann.token}) == 4429
     assert open_socket(bo).receive_events() == []
 
 

@@ -40,18 +40,18 @@ def add_group_subscriber(hub, user_id):
     return subscriber
 
 
-def take_event_types(subscriber):
+def drain_event_types(subscriber):
     messages = [subscriber.messages.get_nowait() for _ in range(subscriber.messages.qsize())]
     return [json.loads(message)["type"] for message in messages]
 
 
-async def test_slow_subscriber_costs_others_no_event(hub):
+async def test_slow_subscriber_drops_no_event_of_other_subscribers(hub):
     add_group_subscriber(hub, uuid4())
     reading_subscriber = add_group_subscriber(hub, uuid4())
 
     for _ in range(MAX_QUEUED_MESSAGES * 3):
         hub.dispatch_event(GROUP_EVENT)
-        assert take_event_types(reading_subscriber) == ["group_changed"]
+        assert drain_event_types(reading_subscriber) == ["group_changed"]
 
 
 async def test_overflow_replaces_the_backlog_with_resync(hub):
@@ -60,7 +60,7 @@ async def test_overflow_replaces_the_backlog_with_resync(hub):
     for _ in range(MAX_QUEUED_MESSAGES + 1):
         hub.dispatch_event(GROUP_EVENT)
 
-    assert take_event_types(subscriber) == ["resync", "group_changed"]
+    assert drain_event_types(subscriber) == ["resync", "group_changed"]
 
 
 async def test_sign_out_ends_a_stalled_socket(hub):
@@ -82,7 +82,7 @@ async def test_removal_during_the_group_read_is_not_undone(hub):
     hub.subscribe_to_groups(subscriber, [GROUP_ID])
     hub.dispatch_event(GROUP_EVENT)
 
-    assert take_event_types(subscriber) == ["group_removed"]
+    assert drain_event_types(subscriber) == ["group_removed"]
 
 
 async def test_sign_out_during_the_group_read_is_not_undone(hub):
@@ -93,7 +93,7 @@ async def test_sign_out_during_the_group_read_is_not_undone(hub):
     hub.subscribe_to_groups(subscriber, [GROUP_ID])
     hub.dispatch_event(GROUP_EVENT)
 
-    assert take_event_types(subscriber) == []
+    assert drain_event_types(subscriber) == []
 
 
 async def test_rejoining_resumes_the_groups_events(hub):
@@ -104,4 +104,4 @@ async def test_rejoining_resumes_the_groups_events(hub):
     hub.dispatch_event(build_user_event(user_id, "group_added", group_id=GROUP_ID))
     hub.dispatch_event(GROUP_EVENT)
 
-    assert take_event_types(subscriber) == ["group_removed", "group_added", "group_changed"]
+    assert drain_event_types(subscriber) == ["group_removed", "group_added", "group_changed"]

@@ -12,14 +12,14 @@ def write_key(path, private_key, encryption):
     return path
 
 
-def test_partial_configuration_is_refused(certificate_chain):
+def test_partial_configuration_is_rejected(certificate_chain):
     settings = build_wallet_settings(certificate_chain, wallet_key_path=None)
 
     with pytest.raises(ValueError, match="Set all or none"):
         load_pass_signer(settings)
 
 
-def test_wrong_intermediate_is_refused(certificate_chain):
+def test_wrong_intermediate_is_rejected(certificate_chain):
     settings = build_wallet_settings(
         certificate_chain, wallet_intermediate_path=certificate_chain.root_certificate
     )
@@ -28,7 +28,7 @@ def test_wrong_intermediate_is_refused(certificate_chain):
         load_pass_signer(settings)
 
 
-def test_key_of_another_certificate_is_refused(certificate_chain, tmp_path):
+def test_key_of_another_certificate_is_rejected(certificate_chain, tmp_path):
     other_key = issue_certificate({}, issuer=None, is_authority=False).private_key
     key_path = write_key(tmp_path / "key.pem", other_key, serialization.NoEncryption())
 

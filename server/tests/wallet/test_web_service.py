@@ -70,19 +70,19 @@ def test_registrations_per_pass_are_limited(api, wallet):
 
 
 @pytest.mark.parametrize("call", [Wallet.register_pass, Wallet.unregister_pass, Wallet.fetch_pass])
-def test_another_pass_token_is_refused(api, ann, group_id, wallet, call):
+def test_another_pass_token_is_rejected(api, ann, group_id, wallet, call):
     wallet.headers = Wallet(api.client, read_pass_json(download_pass(ann, group_id))).headers
 
     assert_error(call(wallet), 401, "pass_not_authorized")
 
 
-def test_missing_token_is_refused(wallet):
+def test_missing_token_is_rejected(wallet):
     wallet.headers = {}
 
     assert_error(wallet.fetch_pass(), 401, "pass_not_authorized")
 
 
-def test_unknown_pass_type_is_refused(wallet):
+def test_unknown_pass_type_is_rejected(wallet):
     wallet.pass_type = "pass.example.other"
 
     assert_error(wallet.fetch_pass(), 404, "pass_type_not_found")

@@ -10,9 +10,9 @@ class DeviceCredentialResponse(Schema):
     credential: str = Field(description="The secret. It is returned only once.")
 
 
-class VerifyDeviceCredentialRequest(Schema):
+class VerifyDeviceCredentialBody(Schema):
     credential: str = Field(max_length=128)
 
 
-class RevokeDeviceCredentialRequest(Schema):
+class RevokeDeviceCredentialBody(Schema):
     id: UUID

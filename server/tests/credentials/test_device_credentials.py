@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from nods.auth.credentials_service import MAX_CREDENTIALS_PER_USER
+from nods.credentials.service import MAX_CREDENTIALS_PER_USER
 from tests.helpers import assert_error, get_json, run_concurrently
 
 
@@ -91,7 +91,9 @@ def test_sign_out_everywhere_does_not_affect_other_users(api, bo, credential, an
 
 
 @pytest.mark.parametrize("repetition", range(5))
-def test_nothing_survives_a_concurrent_sign_out_everywhere(api, ann, credential, repetition):
+def test_sign_out_everywhere_revokes_concurrently_created_sessions_and_credentials(
+    api, ann, credential, repetition
+):
     run_concurrently(
         lambda: verify_credential(api, credential),
         lambda: ann.post("/auth/sign-out-everywhere"),

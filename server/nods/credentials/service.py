@@ -13,10 +13,10 @@ from sqlalchemy import delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.auth.credentials_models import DeviceCredential
-from nods.auth.credentials_schemas import DeviceCredentialResponse
 from nods.auth.schemas import SignInResponse
 from nods.auth.sessions import Caller, check_session, revoke_all_sessions, start_session
+from nods.credentials.models import DeviceCredential
+from nods.credentials.schemas import DeviceCredentialResponse
 from nods.database import execute
 from nods.errors import UnauthorizedError
 from nods.settings import Settings

@@ -1,0 +1,1 @@
+"""Device credentials, for biometric sign-in."""
