@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, update
+from sqlalchemy import ColumnElement, and_, or_, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -52,11 +52,24 @@ async def create_request(
     reason: str,
     now: datetime,
 ) -> GiftRequest:
+    """Repeating an open request returns it, so that a retry is harmless."""
     # The locks order this with the asker's other requests and with either party's departure.
     users = await lock_users(session, user_ids=[asker_id, payer_id])
-    await check_request_allowed(
-        session, group_id=group_id, asker_id=asker_id, payer_id=payer_id, now=now
+    await check_parties(session, group_id=group_id, asker_id=asker_id, payer_id=payer_id)
+    statement = select(GiftRequest).where(
+        build_open_request_condition(group_id, now), GiftRequest.from_user_id == asker_id
     )
+    open_requests = (await session.exec(statement)).all()
+    for request in open_requests:
+        if (request.to_user_id, request.amount, request.reason) == (payer_id, amount, reason):
+            return request
+    if len(open_requests) >= MAX_OPEN_REQUESTS_PER_GROUP:
+        raise ConflictError(
+            f"You already have {MAX_OPEN_REQUESTS_PER_GROUP} open requests in this group, "
+            "so cancel one or wait for an answer.",
+            code="too_many_requests",
+        )
+
     request = GiftRequest(
         group_id=group_id,
         from_user_id=asker_id,
@@ -82,8 +95,8 @@ async def create_request(
     return request
 
 
-async def check_request_allowed(
-    session: AsyncSession, *, group_id: UUID, asker_id: UUID, payer_id: UUID, now: datetime
+async def check_parties(
+    session: AsyncSession, *, group_id: UUID, asker_id: UUID, payer_id: UUID
 ) -> None:
     await get_member(session, group_id=group_id, user_id=asker_id)
     if payer_id == asker_id:
@@ -92,15 +105,6 @@ async def check_request_allowed(
         raise ConflictError("That person isn’t in this group.", code="recipient_not_member")
     if await session.get(Block, (payer_id, asker_id)) is not None:
         raise ForbiddenError("You can’t send a request to this person.", code="request_not_allowed")
-    count_statement = select(func.count()).where(
-        build_open_request_condition(group_id, now), GiftRequest.from_user_id == asker_id
-    )
-    if (await session.exec(count_statement)).one() >= MAX_OPEN_REQUESTS_PER_GROUP:
-        raise ConflictError(
-            f"You already have {MAX_OPEN_REQUESTS_PER_GROUP} open requests in this group, "
-            "so cancel one or wait for an answer.",
-            code="too_many_requests",
-        )
 
 
 def require_payer(request: GiftRequestResponse, user_id: UUID) -> None:

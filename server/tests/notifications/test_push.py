@@ -47,6 +47,13 @@ def test_request_notifies_the_payer(api, ann, bo, group_id):
     ]
 
 
+def test_repeated_request_notifies_the_payer_once(api, ann, bo, group_id):
+    for _ in range(2):
+        create_request(ann, group_id, bo)
+
+    assert wait_for_pushed_kinds(api) == ["request_received"]
+
+
 def test_repeated_decline_notifies_the_asker_once(api, ann, bo, group_id):
     request = create_request(bo, group_id, ann)
 

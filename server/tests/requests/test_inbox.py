@@ -36,7 +36,7 @@ def test_open_requests_come_first_and_are_counted(api, ann, bo, group_id):
     expired_request = create_request(ann, group_id, bo)
     api.clock.advance(days=7)
     older_request, newer_request, declined_request = (
-        create_request(ann, group_id, bo) for _ in range(3)
+        create_request(ann, group_id, bo, amount=amount) for amount in (1, 2, 3)
     )
     decline_request(bo, declined_request)
 
@@ -50,9 +50,16 @@ def test_open_requests_come_first_and_are_counted(api, ann, bo, group_id):
 @pytest.mark.parametrize("open_count", [0, PAGE_SIZE, PAGE_SIZE + 2])
 def test_pages_have_no_repeat_and_no_gap(api, ann, bo, open_count):
     group_ids = [api.create_group(ann, bo) for _ in range(7)]
-    expired_requests = [create_request(ann, group_ids[index // 5], bo) for index in range(31)]
+
+    def create_requests(request_count):
+        return [
+            create_request(ann, group_ids[index // 5], bo, amount=index + 1)
+            for index in range(request_count)
+        ]
+
+    expired_requests = create_requests(31)
     api.clock.advance(days=7)
-    open_requests = [create_request(ann, group_ids[index // 5], bo) for index in range(open_count)]
+    open_requests = create_requests(open_count)
 
     pages = list_all_pages(bo, "incoming")
 

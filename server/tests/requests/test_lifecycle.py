@@ -54,17 +54,39 @@ def test_reason_length_counts_code_points(ann, bo, group_id):
     assert_error(send_request(ann, group_id, bo, reason="🎉" * 281), 422, "text_too_long")
 
 
+def test_concurrent_retries_make_one_request(ann, bo, group_id):
+    requests = run_concurrently(*[partial(create_request, ann, group_id, bo)] * 3)
+
+    assert requests == [requests[0]] * 3
+
+
+def test_retry_of_the_fifth_request_is_not_over_the_limit(ann, bo, group_id):
+    requests = [create_request(ann, group_id, bo, amount=amount) for amount in range(1, 6)]
+
+    assert create_request(ann, group_id, bo, amount=5) == requests[-1]
+
+
+def test_request_with_another_reason_is_not_a_retry(ann, bo, group_id):
+    request = create_request(ann, group_id, bo)
+
+    assert create_request(ann, group_id, bo, reason="Another reason")["id"] != request["id"]
+
+
 def test_open_request_limit_is_exact_under_concurrency(ann, bo, cy, group_id):
     responses = run_concurrently(
-        *(partial(send_request, ann, group_id, payer) for payer in [bo, cy] * 4)
+        *(
+            partial(send_request, ann, group_id, payer, amount)
+            for payer in (bo, cy)
+            for amount in range(1, 5)
+        )
     )
 
     assert get_status_codes(responses) == [200] * 5 + [409] * 3
 
 
 def test_open_request_limit_is_per_asker_and_group(api, ann, bo, group_id):
-    for _ in range(5):
-        create_request(ann, group_id, bo)
+    for amount in range(1, 6):
+        create_request(ann, group_id, bo, amount=amount)
 
     assert_error(send_request(ann, group_id, bo), 409, "too_many_requests")
     assert send_request(bo, group_id, ann).status_code == 200
@@ -72,8 +94,8 @@ def test_open_request_limit_is_per_asker_and_group(api, ann, bo, group_id):
 
 
 def test_expired_requests_do_not_count_towards_the_limit(api, ann, bo, group_id):
-    for _ in range(5):
-        create_request(ann, group_id, bo)
+    for amount in range(1, 6):
+        create_request(ann, group_id, bo, amount=amount)
     api.clock.advance(days=7)
 
     assert send_request(ann, group_id, bo).status_code == 200
@@ -155,7 +177,8 @@ def test_deleting_the_group_cancels_earlier_and_concurrent_requests(api, ann, bo
     create_request(bo, group_id, cy)
 
     run_concurrently(
-        partial(delete_group, ann, group_id), *[partial(send_request, bo, group_id, cy)] * 3
+        partial(delete_group, ann, group_id),
+        *(partial(send_request, bo, group_id, cy, amount) for amount in (1, 2, 3)),
     )
 
     assert api.run_sql("SELECT DISTINCT state FROM gift_requests") == [{"state": "cancelled"}]

@@ -84,8 +84,8 @@ def test_retry_with_the_same_key_returns_the_same_gift(bo, gift_request):
 
 
 def test_key_of_one_payment_cannot_pay_an_identical_request(ann, bo, group_id, gift_request):
-    second_request = create_request(ann, group_id, bo)
     pay_request(bo, gift_request, key="key")
+    second_request = create_request(ann, group_id, bo)
 
     assert_error(pay_request(bo, second_request, key="key"), 422, "idempotency_key_reused")
     assert get_request(bo, second_request)["state"] == "open"
