@@ -34,6 +34,9 @@ OUTAGE_SECONDS = 1
 POLL_INTERVAL_SECONDS = 0.05
 # The longest time without progress before the run fails.
 RECOVERY_TIMEOUT_SECONDS = 120
+# uvicorn waits this long to replace a worker that was killed during a health check. On a busy
+# machine, its default of 5 s would also restart workers that are only starting.
+HEALTH_CHECK_TIMEOUT_SECONDS = 15
 
 
 @dataclass(frozen=True)
@@ -177,8 +180,7 @@ def build_setting_values(database_url):
 def build_server_environment(database_url, proxy_port):
     proxied_url = make_url(database_url).set(host=HOST, port=proxy_port)
     values = build_setting_values(proxied_url.render_as_string(hide_password=False))
-    # On a busy machine, uvicorn's default of 5 s would restart workers that are only starting.
-    values["uvicorn_timeout_worker_healthcheck"] = str(RECOVERY_TIMEOUT_SECONDS)
+    values["uvicorn_timeout_worker_healthcheck"] = str(HEALTH_CHECK_TIMEOUT_SECONDS)
     return {name.upper(): value for name, value in values.items()}
 
 
