@@ -48,7 +48,9 @@ def get_bound_connection(session: AsyncSession) -> AsyncConnection:
 class SessionPool:
     """Binds each session to one connection, which rolls back what is uncommitted on exit."""
 
-    def __init__(self, settings: DatabaseSettings, **engine_options: Any) -> None:
+    def __init__(
+        self, settings: DatabaseSettings, shared_semaphore: asyncio.Semaphore, **engine_options: Any
+    ) -> None:
         self.engine = create_async_engine(
             build_engine_url(settings.database_url),
             pool_size=settings.database_pool_size,
@@ -59,29 +61,33 @@ class SessionPool:
         )
         # SQLAlchemy's pool lets new callers overtake waiting ones; a semaphore keeps the order.
         self._semaphore = asyncio.Semaphore(settings.database_pool_size)
+        self._shared_semaphore = shared_semaphore
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[AsyncSession]:
+        timeout = asyncio.timeout(POOL_TIMEOUT_SECONDS)
         try:
-            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-                await self._semaphore.acquire()
+            async with timeout, self._shared_semaphore, self._semaphore:
+                timeout.reschedule(None)
+                async with self.engine.connect() as connection:
+                    yield AsyncSession(connection, expire_on_commit=False)
         except TimeoutError as error:
-            raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from error
-        try:
-            async with self.engine.connect() as connection:
-                yield AsyncSession(connection, expire_on_commit=False)
-        finally:
-            self._semaphore.release()
+            if timeout.expired():
+                raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from error
+            raise
 
 
 class Database:
     """Hold one session at a time: a task that waits for a second one can exhaust the pool."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
+        # One queue for both pools. Otherwise, under overload, reads overtake the slower writes
+        # until every client is waiting for a write connection.
+        shared_semaphore = asyncio.Semaphore(2 * settings.database_pool_size)
         self._read_pool = SessionPool(
-            settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+            settings, shared_semaphore, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
-        self._write_pool = SessionPool(settings)
+        self._write_pool = SessionPool(settings, shared_semaphore)
         # Called with each committed session, to start work that its services left in `info`.
         self.commit_handlers: list[Callable[[AsyncSession], None]] = []
 
