@@ -9,6 +9,7 @@ export default createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     paddingHorizontal: spacing.md,
   },
   column: { flex: 1, minWidth: 0, alignItems: "center" },
+  podiumEntry: { alignSelf: "stretch", alignItems: "center" },
   podiumName: { maxWidth: "100%", marginTop: spacing.xs },
   emptyAvatar: {
     width: 52,

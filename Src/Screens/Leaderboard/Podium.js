@@ -15,10 +15,12 @@ const COLUMN_ORDER = [1, 0, 2];
 
 const STEP_HEIGHTS_BY_RANK = { 1: 72, 2: 54, 3: 42 };
 
+/** Hidden from screen readers, since the entry's label states its rank. */
 function Step({ rank, isOccupied }) {
   const styles = useStyles();
   return (
     <View
+      aria-hidden
       style={[styles.step, rank === 1 && styles.topStep, { height: STEP_HEIGHTS_BY_RANK[rank] }]}
     >
       {isOccupied && (
@@ -47,27 +49,28 @@ export default function Podium({ entries, onPressEntry }) {
 
     const isFirst = entry.rank === 1;
     return (
-      <SpringPressable
-        key={index}
-        aria-label={formatRankLabel(entry)}
-        onPress={() => onPressEntry(entry)}
-        style={styles.column}
-      >
-        {isFirst && <Icon name="crown" size={26} color="onNavyGold" />}
-        <Avatar
-          person={entry}
-          size={isFirst ? 64 : 52}
-          ring
-          ringColor={entry.isViewer ? "onNavyGold" : "white"}
-        />
-        <AppText variant="label" color="onNavy" numberOfLines={1} style={styles.podiumName}>
-          {entry.isViewer ? "You" : entry.name}
-        </AppText>
-        <AppText variant="label" color="onNavyGold">
-          {formatAmount(entry.amount)}
-        </AppText>
+      <View key={index} style={styles.column}>
+        <SpringPressable
+          aria-label={formatRankLabel(entry)}
+          onPress={() => onPressEntry(entry)}
+          style={styles.podiumEntry}
+        >
+          {isFirst && <Icon name="crown" size={26} color="onNavyGold" />}
+          <Avatar
+            person={entry}
+            size={isFirst ? 64 : 52}
+            ring
+            ringColor={entry.isViewer ? "onNavyGold" : "white"}
+          />
+          <AppText variant="label" color="onNavy" numberOfLines={1} style={styles.podiumName}>
+            {entry.isViewer ? "You" : entry.name}
+          </AppText>
+          <AppText variant="label" color="onNavyGold">
+            {formatAmount(entry.amount)}
+          </AppText>
+        </SpringPressable>
         <Step rank={entry.rank} isOccupied />
-      </SpringPressable>
+      </View>
     );
   }
 
