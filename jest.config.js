@@ -1,6 +1,5 @@
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
-  "@gorhom",
   "@react-native",
   "@react-navigation",
   "@reduxjs",
@@ -19,10 +18,7 @@ function createProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     modulePathIgnorePatterns: ["<rootDir>/server/.venv", "/dist/_expo/"],
     testMatch: ["<rootDir>/**/*.test.js"],
-    setupFiles: [
-      "react-native-gesture-handler/jestSetup",
-      "<rootDir>/dev/Testing/mockNativeModules.js",
-    ],
+    setupFiles: ["<rootDir>/dev/Testing/mockNativeModules.js"],
     setupFilesAfterEnv: ["<rootDir>/dev/Testing/setUpTests.js"],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`],
   };

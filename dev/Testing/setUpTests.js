@@ -4,8 +4,9 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// React's development build captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 8;
+// React's development build captures a stack for each element, which dominates a screen test at
+// Jest's limit of 100 frames. Raise the limit to debug an exception.
+Error.stackTraceLimit = 3;
 
 // redux-persist's write interval stops itself one tick after a flush, too late for a worker's exit.
 const startInterval = setInterval;

@@ -6,7 +6,7 @@ import { serializeGift, serializePerson, serializeReactions } from "../serialize
 /** `pointsEarned` is the value that every gift response reports. */
 export const createInitialState = () => ({ idempotencyKeys: new Map(), pointsEarned: 2 });
 
-export function requireGift(state, giftId, viewer) {
+function requireGift(state, giftId, viewer) {
   const gift = findById(state.gifts, giftId);
   if (!gift || !findMembership(state, gift.groupId, viewer.id)) {
     throw new ApiError(404, "gift_not_found", "This gift isn’t available.");
