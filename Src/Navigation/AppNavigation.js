@@ -3,9 +3,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { useState } from "react";
 
 import { DialogProvider } from "../Components/Dialog/Dialog";
-import { useAuthStatus } from "../Hooks/useAuthStatus";
-import { useIncomingLinks } from "../Hooks/usePendingLink";
-import InviteSheetProvider from "../Screens/InviteSheet/InviteSheetProvider";
+import { useAuthStatus } from "../Hooks/Session/useAuthStatus";
+import { useIncomingLinks } from "../Hooks/Links/usePendingLink";
+import InviteSheetProvider from "../Screens/Overlays/InviteSheet/InviteSheetProvider";
 import { useTheme } from "../Theme/theme";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "../Components/Icon/Icon";
-import { useOpenRequestCount } from "../Hooks/useOpenRequestCount";
+import { useOpenRequestCount } from "../Hooks/Requests/useOpenRequestCount";
 import Groups from "../Screens/Groups/Groups";
 import Requests from "../Screens/Requests/Requests";
 import You from "../Screens/You/You";

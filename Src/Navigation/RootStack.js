@@ -1,26 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import ProfileLoading from "../Screens/Auth/ProfileLoading/ProfileLoading";
-import { ACCOUNT_ROUTES, DISPLAY_NAME_ROUTES, SIGNED_OUT_ROUTES } from "./AccountRoutes";
-import { FEED_ROUTES } from "./FeedRoutes";
-import { GROUP_ROUTES } from "./GroupRoutes";
-import MainTabs from "./MainTabs";
-import { NOTIFICATION_ROUTES } from "./NotificationRoutes";
+import { ROUTES_BY_AUTH_STATUS } from "./routes";
 
 const Stack = createNativeStackNavigator();
-
-const ROUTES_BY_AUTH_STATUS = {
-  signedOut: SIGNED_OUT_ROUTES,
-  profileMissing: [{ name: "ProfileLoading", component: ProfileLoading }],
-  displayNameMissing: DISPLAY_NAME_ROUTES,
-  signedIn: [
-    { name: "Tabs", component: MainTabs },
-    ...FEED_ROUTES,
-    ...GROUP_ROUTES,
-    ...NOTIFICATION_ROUTES,
-    ...ACCOUNT_ROUTES,
-  ],
-};
 
 export default function RootStack({ authStatus }) {
   return (

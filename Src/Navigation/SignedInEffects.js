@@ -1,8 +1,8 @@
-import { useIsLocked } from "../Hooks/useIsLocked";
-import { useLiveUpdates } from "../Hooks/useLiveUpdates";
-import { usePendingLinkNavigation } from "../Hooks/usePendingLink";
-import { usePushNotifications } from "../Hooks/usePushNotifications";
-import SessionOverlays from "../Screens/SessionOverlays/SessionOverlays";
+import { useIsLocked } from "../Hooks/Security/useIsLocked";
+import { useLiveUpdates } from "../Hooks/Session/useLiveUpdates";
+import { usePendingLinkNavigation } from "../Hooks/Links/usePendingLink";
+import { usePushNotifications } from "../Hooks/Notifications/usePushNotifications";
+import SessionOverlays from "../Screens/Overlays/SessionOverlays/SessionOverlays";
 
 function UnlockedEffects() {
   usePendingLinkNavigation();

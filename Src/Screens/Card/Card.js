@@ -5,10 +5,10 @@ import Button from "../../Components/Button/Button";
 import Header from "../../Components/Header/Header";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
-import { useCard } from "../../Hooks/useCard";
-import { useCardExport } from "../../Hooks/useCardExport";
-import CardExportDialog from "../CardExportDialog/CardExportDialog";
-import { withGroup } from "../GroupScope/withGroup";
+import { useCard } from "../../Hooks/Account/useCard";
+import { useCardExport } from "../../Hooks/Account/useCardExport";
+import CardExportDialog from "../Shared/CardExportDialog/CardExportDialog";
+import { withGroup } from "../Shared/withGroup";
 import CardFace from "./CardFace";
 import useStyles from "./CardStyles";
 

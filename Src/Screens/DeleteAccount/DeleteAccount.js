@@ -9,10 +9,10 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useConfirmation } from "../../Hooks/useConfirmation";
-import { useIsOnline } from "../../Hooks/useIsOnline";
-import { useMe } from "../../Hooks/useMe";
-import { useSignOut } from "../../Hooks/useSignOut";
+import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import { useMe } from "../../Hooks/Shared/useMe";
+import { useSignOut } from "../../Hooks/Session/useSignOut";
 import useStyles from "./DeleteAccountStyles";
 
 const ERASED_ITEMS = [

@@ -7,11 +7,11 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useToast } from "../../Components/Toast/Toast";
-import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
-import { useDisplayNameForm } from "../../Hooks/useDisplayNameForm";
-import { useIsOnline } from "../../Hooks/useIsOnline";
-import { useMe } from "../../Hooks/useMe";
-import DisplayNameField from "../DisplayNameField/DisplayNameField";
+import { useDiscardGuard } from "../../Hooks/Shared/useDiscardGuard";
+import { useDisplayNameForm } from "../../Hooks/Account/useDisplayNameForm";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import { useMe } from "../../Hooks/Shared/useMe";
+import DisplayNameField from "../Shared/DisplayNameField/DisplayNameField";
 import useStyles from "./EditProfileStyles";
 import PhotoEditor from "./PhotoEditor";
 

@@ -4,7 +4,7 @@ import Avatar from "../../Components/Avatar/Avatar";
 import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
 import Notice from "../../Components/Notice/Notice";
-import { useProfilePhoto } from "../../Hooks/useProfilePhoto";
+import { useProfilePhoto } from "../../Hooks/Account/useProfilePhoto";
 import useStyles from "./EditProfileStyles";
 
 export default function PhotoEditor({ me, isOnline }) {

@@ -5,7 +5,7 @@ import Card from "../../Components/Card/Card";
 import Chip from "../../Components/Chip/Chip";
 import FieldError from "../../Components/FieldError/FieldError";
 import IconButton from "../../Components/IconButton/IconButton";
-import { useAdapters } from "../../Hooks/useAdapters";
+import { useAdapters } from "../../Hooks/Shared/useAdapters";
 import { useColor } from "../../Theme/theme";
 import { formatAmount } from "../../Utils/amounts";
 import { LIMITS } from "../../Utils/validation";

@@ -8,7 +8,7 @@ import IconButton from "../../Components/IconButton/IconButton";
 import Notice from "../../Components/Notice/Notice";
 import Skeleton from "../../Components/Skeleton/Skeleton";
 import SpringPressable from "../../Components/SpringPressable/SpringPressable";
-import { useInviteSheet } from "../../Hooks/useInviteSheet";
+import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { getErrorMessage } from "../../Utils/errors";
 import { getShortName } from "../../Utils/names";
 import useStyles, { AVATAR_SIZE } from "./GiveStyles";

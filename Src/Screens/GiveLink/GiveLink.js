@@ -3,7 +3,7 @@ import Header from "../../Components/Header/Header";
 import LoadingState from "../../Components/LoadingState/LoadingState";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
-import { useGiveLink } from "../../Hooks/useGiveLink";
+import { useGiveLink } from "../../Hooks/Links/useGiveLink";
 
 const CONTENT_BY_OUTCOME = {
   ownCard: {

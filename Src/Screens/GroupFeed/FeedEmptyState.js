@@ -1,5 +1,5 @@
 import EmptyState from "../../Components/EmptyState/EmptyState";
-import { useInviteSheet } from "../../Hooks/useInviteSheet";
+import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 
 const CONTENT_BY_DIRECTION = {
   received: {

@@ -9,7 +9,7 @@ export default createThemedStyles(({ colors, radii, shadows, spacing, touchTarge
   listHeader: { marginTop: spacing.xs },
   status: { gap: spacing.md },
   card: { marginTop: spacing.md },
-  footer: { marginTop: spacing.md },
+
   flexible: { flex: 1 },
 
   header: { zIndex: 1 },

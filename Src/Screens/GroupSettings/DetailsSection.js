@@ -4,7 +4,10 @@ import { useState } from "react";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import Sheet from "../../Components/Sheet/Sheet";
-import { useAdminOnlyInvitesSwitch, useLeaderboardSwitch } from "../../Hooks/useGroupSettings";
+import {
+  useAdminOnlyInvitesSwitch,
+  useLeaderboardSwitch,
+} from "../../Hooks/Groups/useGroupSettings";
 import { isGroupAdmin } from "../../Utils/permissions";
 import { formatTimeZoneName } from "../../Utils/timeZones";
 import RenameForm from "./RenameForm";

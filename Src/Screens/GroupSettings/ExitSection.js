@@ -4,7 +4,7 @@ import Dialog from "../../Components/Dialog/Dialog";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import TextField from "../../Components/TextField/TextField";
-import { useGroupExit } from "../../Hooks/useGroupExit";
+import { useGroupExit } from "../../Hooks/Groups/useGroupExit";
 import { matchesGroupName } from "../../Utils/groupNames";
 import { isGroupAdmin } from "../../Utils/permissions";
 import useStyles from "./GroupSettingsStyles";

@@ -1,8 +1,8 @@
 import Header from "../../Components/Header/Header";
 import OfflineBanner from "../../Components/OfflineBanner/OfflineBanner";
 import Screen from "../../Components/Screen/Screen";
-import { useGroupInvites, useGroupMembers } from "../../Hooks/useGroupQueries";
-import { withGroup } from "../GroupScope/withGroup";
+import { useGroupInvites, useGroupMembers } from "../../Hooks/Groups/useGroupQueries";
+import { withGroup } from "../Shared/withGroup";
 import DetailsSection from "./DetailsSection";
 import ExitSection from "./ExitSection";
 import InvitesSection from "./InvitesSection";

@@ -4,7 +4,7 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import InviteRow from "./InviteRow";
-import SectionPlaceholder from "./SectionPlaceholder";
+import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 
 const INITIAL_ROW_COUNT = 4;
 const ADDED_ROW_COUNT = 20;

@@ -4,10 +4,10 @@ import AppText from "../../Components/AppText/AppText";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useInviteSheet } from "../../Hooks/useInviteSheet";
+import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { canInvite } from "../../Utils/permissions";
-import { useMemberRows } from "../MemberActions/useMemberRows";
-import SectionPlaceholder from "./SectionPlaceholder";
+import { useMemberRows } from "../Shared/MemberActions/useMemberRows";
+import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 
 const MAX_PREVIEW_COUNT = 3;
 

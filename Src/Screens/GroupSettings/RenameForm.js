@@ -1,8 +1,8 @@
 import Button from "../../Components/Button/Button";
 import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import TextField from "../../Components/TextField/TextField";
-import { useGroupNameForm } from "../../Hooks/useGroupNameForm";
-import { useIsOnline } from "../../Hooks/useIsOnline";
+import { useGroupNameForm } from "../../Hooks/Groups/useGroupNameForm";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
 
 export default function RenameForm({ group, onSaved }) {
   const form = useGroupNameForm(group, onSaved);

@@ -5,10 +5,10 @@ import Badge from "../../Components/Badge/Badge";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useGroupExport } from "../../Hooks/useGroupExport";
-import { useGroupReports } from "../../Hooks/useGroupQueries";
-import { useMuteSwitch } from "../../Hooks/useGroupSettings";
-import { useIsOnline } from "../../Hooks/useIsOnline";
+import { useGroupExport } from "../../Hooks/Groups/useGroupExport";
+import { useGroupReports } from "../../Hooks/Groups/useGroupQueries";
+import { useMuteSwitch } from "../../Hooks/Groups/useGroupSettings";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
 import { useTheme } from "../../Theme/theme";
 import { isGroupAdmin } from "../../Utils/permissions";
 

@@ -10,11 +10,11 @@ import Header from "../../Components/Header/Header";
 import Screen from "../../Components/Screen/Screen";
 import SearchField from "../../Components/SearchField/SearchField";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useAdapters } from "../../Hooks/useAdapters";
-import { useConfirmation } from "../../Hooks/useConfirmation";
-import { useGroupUpdate } from "../../Hooks/useGroupSettings";
+import { useAdapters } from "../../Hooks/Shared/useAdapters";
+import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
+import { useGroupUpdate } from "../../Hooks/Groups/useGroupSettings";
 import { searchTimeZones } from "../../Utils/timeZones";
-import { withGroup } from "../GroupScope/withGroup";
+import { withGroup } from "../Shared/withGroup";
 import useStyles from "./GroupTimeZoneStyles";
 
 const POSITION_OPTIONS = { disabled: true };

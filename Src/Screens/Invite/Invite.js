@@ -3,8 +3,8 @@ import ErrorState from "../../Components/ErrorState/ErrorState";
 import Header from "../../Components/Header/Header";
 import LoadingState from "../../Components/LoadingState/LoadingState";
 import Screen from "../../Components/Screen/Screen";
-import { useInviteAcceptance } from "../../Hooks/useInviteAcceptance";
-import { useIsOnline } from "../../Hooks/useIsOnline";
+import { useInviteAcceptance } from "../../Hooks/Invites/useInviteAcceptance";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
 
 const INVALID_INVITE_CODES = ["invite_not_valid", "invite_not_found"];
 

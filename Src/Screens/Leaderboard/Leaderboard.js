@@ -6,11 +6,11 @@ import Header from "../../Components/Header/Header";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
-import { useLeaderboard } from "../../Hooks/useGroupQueries";
-import { useMe } from "../../Hooks/useMe";
+import { useLeaderboard } from "../../Hooks/Groups/useGroupQueries";
+import { useMe } from "../../Hooks/Shared/useMe";
 import { getShortName } from "../../Utils/names";
 import { formatTimeZoneName } from "../../Utils/timeZones";
-import { withGroup } from "../GroupScope/withGroup";
+import { withGroup } from "../Shared/withGroup";
 import Podium, { PODIUM_SIZE } from "./Podium";
 import RankList from "./RankList";
 

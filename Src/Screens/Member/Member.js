@@ -7,11 +7,11 @@ import IconButton from "../../Components/IconButton/IconButton";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useMemberProfile } from "../../Hooks/useGroupQueries";
-import { useMe } from "../../Hooks/useMe";
+import { useMemberProfile } from "../../Hooks/Groups/useGroupQueries";
+import { useMe } from "../../Hooks/Shared/useMe";
 import { getShortName, isDeletedAccount } from "../../Utils/names";
-import { withGroup } from "../GroupScope/withGroup";
-import MemberActionsSheet from "../MemberActions/MemberActionsSheet";
+import { withGroup } from "../Shared/withGroup";
+import MemberActionsSheet from "../Shared/MemberActions/MemberActionsSheet";
 import MemberGifts from "./MemberGifts";
 import useStyles from "./MemberStyles";
 

@@ -9,9 +9,9 @@ import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useFeed } from "../../Hooks/useFeed";
-import { useGiftCardProps } from "../../Hooks/useGiftCardProps";
-import FeedFooter from "../GroupFeed/FeedFooter";
+import { useFeed } from "../../Hooks/Feed/useFeed";
+import { useGiftCardProps } from "../../Hooks/Feed/useGiftCardProps";
+import FeedFooter from "../../Components/FeedFooter/FeedFooter";
 import useStyles from "./MemberStyles";
 import MemberSummary from "./MemberSummary";
 

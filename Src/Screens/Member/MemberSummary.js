@@ -8,7 +8,7 @@ import Card from "../../Components/Card/Card";
 import Coin from "../../Components/Coin/Coin";
 import Gradient from "../../Components/Gradient/Gradient";
 import StatTile from "../../Components/StatTile/StatTile";
-import { useMe } from "../../Hooks/useMe";
+import { useMe } from "../../Hooks/Shared/useMe";
 import { useTheme } from "../../Theme/theme";
 import { formatAmount, formatNumber } from "../../Utils/amounts";
 import { formatWeekRange } from "../../Utils/dates";

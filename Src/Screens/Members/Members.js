@@ -1,11 +1,11 @@
 import Header from "../../Components/Header/Header";
 import IconButton from "../../Components/IconButton/IconButton";
-import { useGroupMembers } from "../../Hooks/useGroupQueries";
-import { useInviteSheet } from "../../Hooks/useInviteSheet";
+import { useGroupMembers } from "../../Hooks/Groups/useGroupQueries";
+import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { canInvite } from "../../Utils/permissions";
-import { withGroup } from "../GroupScope/withGroup";
-import { useMemberRows } from "../MemberActions/useMemberRows";
-import MemberListScreen from "./MemberListScreen";
+import { withGroup } from "../Shared/withGroup";
+import { useMemberRows } from "../Shared/MemberActions/useMemberRows";
+import MemberListScreen from "../Shared/MemberListScreen/MemberListScreen";
 
 function Members({ navigation, group }) {
   const query = useGroupMembers(group.id);

@@ -1,11 +1,11 @@
 import Dialog from "../../Components/Dialog/Dialog";
 import Header from "../../Components/Header/Header";
 import MemberRow from "../../Components/MemberRow/MemberRow";
-import { useGroupExit } from "../../Hooks/useGroupExit";
-import { useGroupMembers } from "../../Hooks/useGroupQueries";
-import { useMe } from "../../Hooks/useMe";
-import { withGroup } from "../GroupScope/withGroup";
-import MemberListScreen from "../Members/MemberListScreen";
+import { useGroupExit } from "../../Hooks/Groups/useGroupExit";
+import { useGroupMembers } from "../../Hooks/Groups/useGroupQueries";
+import { useMe } from "../../Hooks/Shared/useMe";
+import { withGroup } from "../Shared/withGroup";
+import MemberListScreen from "../Shared/MemberListScreen/MemberListScreen";
 
 /** Where the last admin names a successor on the way out of the group. */
 function NewAdmin({ navigation, group }) {

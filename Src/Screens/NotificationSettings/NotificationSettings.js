@@ -5,8 +5,8 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useNotificationSettings } from "../../Hooks/useNotificationSettings";
-import { useSettingSwitch } from "../../Hooks/useSettingSwitch";
+import { useNotificationSettings } from "../../Hooks/Notifications/useNotificationSettings";
+import { useSettingSwitch } from "../../Hooks/Shared/useSettingSwitch";
 import PermissionCard from "./PermissionCard";
 
 const NOTIFICATION_KINDS = [

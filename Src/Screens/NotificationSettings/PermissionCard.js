@@ -4,7 +4,7 @@ import AppText from "../../Components/AppText/AppText";
 import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
 import IconDisc from "../../Components/IconDisc/IconDisc";
-import { usePushPermission } from "../../Hooks/usePushPermission";
+import { usePushPermission } from "../../Hooks/Notifications/usePushPermission";
 import useStyles from "./PermissionCardStyles";
 
 const CONTENT_BY_PERMISSION = {

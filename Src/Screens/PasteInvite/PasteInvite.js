@@ -5,7 +5,7 @@ import Button from "../../Components/Button/Button";
 import Header from "../../Components/Header/Header";
 import Screen from "../../Components/Screen/Screen";
 import TextField from "../../Components/TextField/TextField";
-import { useAdapters } from "../../Hooks/useAdapters";
+import { useAdapters } from "../../Hooks/Shared/useAdapters";
 import { findInviteToken } from "../../Utils/links";
 import useStyles from "./PasteInviteStyles";
 

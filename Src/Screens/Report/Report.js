@@ -7,12 +7,12 @@ import Notice from "../../Components/Notice/Notice";
 import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import Screen from "../../Components/Screen/Screen";
 import TextField from "../../Components/TextField/TextField";
-import { useDiscardGuard } from "../../Hooks/useDiscardGuard";
-import { useIsOnline } from "../../Hooks/useIsOnline";
-import { useReportForm } from "../../Hooks/useReportForm";
+import { useDiscardGuard } from "../../Hooks/Shared/useDiscardGuard";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import { useReportForm } from "../../Hooks/Moderation/useReportForm";
 import { formatLengthCounter } from "../../Utils/text";
 import { LIMITS } from "../../Utils/validation";
-import { withGroup } from "../GroupScope/withGroup";
+import { withGroup } from "../Shared/withGroup";
 
 function Report({ navigation, route, group }) {
   const isOnline = useIsOnline();

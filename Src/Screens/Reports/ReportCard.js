@@ -5,7 +5,7 @@ import Badge from "../../Components/Badge/Badge";
 import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
 import MemberRow from "../../Components/MemberRow/MemberRow";
-import { useMe } from "../../Hooks/useMe";
+import { useMe } from "../../Hooks/Shared/useMe";
 import { formatRelativeTime } from "../../Utils/dates";
 import useStyles from "./ReportsStyles";
 

@@ -8,9 +8,9 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useGroupReports } from "../../Hooks/useGroupQueries";
-import { useReportActions } from "../../Hooks/useReportActions";
-import { withGroup } from "../GroupScope/withGroup";
+import { useGroupReports } from "../../Hooks/Groups/useGroupQueries";
+import { useReportActions } from "../../Hooks/Moderation/useReportActions";
+import { withGroup } from "../Shared/withGroup";
 import ReportCard, { formatReportSummary } from "./ReportCard";
 
 const BADGE_PROPS_BY_STATE = {

@@ -10,7 +10,7 @@ import RequestActions from "../../Components/RequestCard/RequestActions";
 import RequestStateBadge from "../../Components/RequestStateBadge/RequestStateBadge";
 import Sheet from "../../Components/Sheet/Sheet";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useRequestDetails } from "../../Hooks/useRequests";
+import { useRequestDetails } from "../../Hooks/Requests/useRequests";
 import { formatDateTime, formatDaysLeft } from "../../Utils/dates";
 import useStyles from "./RequestSheetStyles";
 

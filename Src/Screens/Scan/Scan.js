@@ -1,7 +1,7 @@
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import Header from "../../Components/Header/Header";
 import Screen from "../../Components/Screen/Screen";
-import { useScanner } from "../../Hooks/useScanner";
+import { useScanner } from "../../Hooks/Links/useScanner";
 import Viewfinder from "./Viewfinder";
 
 export default function Scan({ navigation }) {

@@ -1,5 +1,5 @@
 import Dialog from "../../Components/Dialog/Dialog";
-import { useSignOut } from "../../Hooks/useSignOut";
+import { useSignOut } from "../../Hooks/Session/useSignOut";
 
 export default function SignOutDialog({ visible, onClose }) {
   const { signOut } = useSignOut();

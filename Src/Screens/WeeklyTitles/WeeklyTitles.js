@@ -8,9 +8,9 @@ import IconButton from "../../Components/IconButton/IconButton";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useWeeklyTitles } from "../../Hooks/useGroupQueries";
+import { useWeeklyTitles } from "../../Hooks/Groups/useGroupQueries";
 import { formatCalendarDate, formatWeekRange } from "../../Utils/dates";
-import { withGroup } from "../GroupScope/withGroup";
+import { withGroup } from "../Shared/withGroup";
 import TitleCard from "./TitleCard";
 import useStyles from "./WeeklyTitlesStyles";
 

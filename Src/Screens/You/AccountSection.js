@@ -5,9 +5,9 @@ import Dialog from "../../Components/Dialog/Dialog";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useConfirmation } from "../../Hooks/useConfirmation";
-import { useServerPages } from "../../Hooks/useServerPages";
-import { useSignOut } from "../../Hooks/useSignOut";
+import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
+import { useServerPages } from "../../Hooks/Account/useServerPages";
+import { useSignOut } from "../../Hooks/Session/useSignOut";
 import SignOutDialog from "../SignOutDialog/SignOutDialog";
 
 const PAGES = [

@@ -5,9 +5,9 @@ import Button from "../../Components/Button/Button";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useCardExport } from "../../Hooks/useCardExport";
-import { useInviteSheet } from "../../Hooks/useInviteSheet";
-import CardExportDialog from "../CardExportDialog/CardExportDialog";
+import { useCardExport } from "../../Hooks/Account/useCardExport";
+import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
+import CardExportDialog from "../Shared/CardExportDialog/CardExportDialog";
 import CardRow from "./CardRow";
 
 const COLLAPSED_CARD_COUNT = 4;

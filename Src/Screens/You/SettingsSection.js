@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { usePushPermission } from "../../Hooks/usePushPermission";
-import { useSecuritySettings } from "../../Hooks/useSecuritySettings";
+import { usePushPermission } from "../../Hooks/Notifications/usePushPermission";
+import { useSecuritySettings } from "../../Hooks/Security/useSecuritySettings";
 
 const LABELS_BY_PUSH_PERMISSION = { granted: "On", denied: "Off", undetermined: "Off" };
 

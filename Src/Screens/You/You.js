@@ -5,7 +5,7 @@ import IconButton from "../../Components/IconButton/IconButton";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useYouTab } from "../../Hooks/useYouTab";
+import { useYouTab } from "../../Hooks/Account/useYouTab";
 import AccountSection from "./AccountSection";
 import CardSection from "./CardSection";
 import SettingsSection from "./SettingsSection";

@@ -6,7 +6,7 @@ import FieldError from "../../../Components/FieldError/FieldError";
 import Header from "../../../Components/Header/Header";
 import Notice from "../../../Components/Notice/Notice";
 import Screen from "../../../Components/Screen/Screen";
-import { useCodeEntry } from "../../../Hooks/useCodeEntry";
+import { useCodeEntry } from "../../../Hooks/Session/useCodeEntry";
 import { useTheme } from "../../../Theme/theme";
 import useStyles from "./CodeEntryStyles";
 import CodeInput from "./CodeInput";

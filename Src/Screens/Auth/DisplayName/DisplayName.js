@@ -8,11 +8,11 @@ import Header from "../../../Components/Header/Header";
 import IconButton from "../../../Components/IconButton/IconButton";
 import IconDisc from "../../../Components/IconDisc/IconDisc";
 import Screen from "../../../Components/Screen/Screen";
-import { useDisplayNameForm } from "../../../Hooks/useDisplayNameForm";
-import { useIsOnline } from "../../../Hooks/useIsOnline";
-import { useMe } from "../../../Hooks/useMe";
-import { useSignOut } from "../../../Hooks/useSignOut";
-import DisplayNameField from "../../DisplayNameField/DisplayNameField";
+import { useDisplayNameForm } from "../../../Hooks/Account/useDisplayNameForm";
+import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
+import { useMe } from "../../../Hooks/Shared/useMe";
+import { useSignOut } from "../../../Hooks/Session/useSignOut";
+import DisplayNameField from "../../Shared/DisplayNameField/DisplayNameField";
 import useStyles from "./DisplayNameStyles";
 
 const AVATAR_SIZE = 72;

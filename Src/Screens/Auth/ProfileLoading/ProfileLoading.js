@@ -2,7 +2,7 @@ import ErrorState from "../../../Components/ErrorState/ErrorState";
 import Header from "../../../Components/Header/Header";
 import Screen from "../../../Components/Screen/Screen";
 import SkeletonList from "../../../Components/SkeletonList/SkeletonList";
-import { useProfileLoading } from "../../../Hooks/useProfileLoading";
+import { useProfileLoading } from "../../../Hooks/Session/useProfileLoading";
 
 /** Shown while there is a session but no cached profile, as after a reinstall on iOS. */
 export default function ProfileLoading() {

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import AppText from "../../../Components/AppText/AppText";
 import Button from "../../../Components/Button/Button";
 import Dialog from "../../../Components/Dialog/Dialog";
-import { useConfirmation } from "../../../Hooks/useConfirmation";
-import { useIsOnline } from "../../../Hooks/useIsOnline";
+import { useConfirmation } from "../../../Hooks/Shared/useConfirmation";
+import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
 import useStyles from "./WelcomeStyles";
 
 export default function BiometricForm({ biometricSignIn, onUseEmail }) {

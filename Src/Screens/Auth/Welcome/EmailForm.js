@@ -3,9 +3,9 @@ import { View } from "react-native";
 import AppText from "../../../Components/AppText/AppText";
 import Button from "../../../Components/Button/Button";
 import TextField from "../../../Components/TextField/TextField";
-import { useEmailForm } from "../../../Hooks/useEmailForm";
-import { useIsOnline } from "../../../Hooks/useIsOnline";
-import { useServerPages } from "../../../Hooks/useServerPages";
+import { useEmailForm } from "../../../Hooks/Session/useEmailForm";
+import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
+import { useServerPages } from "../../../Hooks/Account/useServerPages";
 import useStyles from "./WelcomeStyles";
 
 export default function EmailForm({ biometricMethod, onUseBiometrics }) {

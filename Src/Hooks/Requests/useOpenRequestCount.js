@@ -1,0 +1,19 @@
+import { useEffect } from "react";
+import { useSelector } from "react-redux";
+
+import { useGetRequestsInfiniteQuery } from "../../Services/requestService";
+import { selectRefetchCount } from "../../Store/connectionSlice";
+
+/** Returns the number of open incoming requests, and keeps both lists cached and current. */
+export function useOpenRequestCount() {
+  const refetchCount = useSelector(selectRefetchCount);
+  const { data, refetch: refetchIncoming } = useGetRequestsInfiniteQuery("incoming");
+  const { refetch: refetchOutgoing } = useGetRequestsInfiniteQuery("outgoing");
+
+  useEffect(() => {
+    refetchIncoming();
+    refetchOutgoing();
+  }, [refetchCount, refetchIncoming, refetchOutgoing]);
+
+  return data?.pages[0].openCount ?? 0;
+}

@@ -1,8 +1,0 @@
-import { useAdapters } from "./useAdapters";
-import { useDeviceValue } from "./useDeviceValue";
-
-/** Returns the result of `biometrics.getCapability`, or undefined until it is read. */
-export function useBiometricCapability() {
-  const [capability] = useDeviceValue(useAdapters().biometrics.getCapability);
-  return capability;
-}

@@ -1,0 +1,6 @@
+import { createThemedStyles } from "../../../Theme/theme";
+
+export default createThemedStyles(({ spacing }) => ({
+  buttonRow: { flexDirection: "row", gap: spacing.sm },
+  pairedButton: { flex: 1 },
+}));
