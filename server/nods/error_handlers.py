@@ -10,7 +10,7 @@ from sqlalchemy.exc import DBAPIError, InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
 from nods.database import PoolTimeoutError
-from nods.errors import ApiError, InvalidInputError, NotFoundError, UnavailableError
+from nods.errors import ApiError, InvalidInputError, NotFoundError, ServiceUnavailableError
 
 logger = structlog.get_logger()
 
@@ -63,13 +63,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         cause = error.orig if isinstance(error, DBAPIError) else error
         logger.warning("database_unavailable", error=repr(cause))
-        return build_error_response(
-            UnavailableError(
-                "Nods is unavailable right now, so please try again in a moment.",
-                code="service_unavailable",
-                headers={"Retry-After": "5"},
-            )
-        )
+        return build_error_response(ServiceUnavailableError())
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

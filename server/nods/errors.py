@@ -59,3 +59,12 @@ class RateLimitError(ApiError):
 
 class UnavailableError(ApiError):
     status_code = 503
+
+
+class ServiceUnavailableError(UnavailableError):
+    def __init__(self) -> None:
+        super().__init__(
+            "Nods is unavailable right now, so please try again in a moment.",
+            code="service_unavailable",
+            headers={"Retry-After": "5"},
+        )

@@ -14,6 +14,7 @@ from nods.context import get_app_context
 from nods.groups.service import add_member, create_group, lock_group
 from nods.settings import Settings
 from nods.users.service import create_user
+from tests.table_dump import SELECT_TABLE_NAMES
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 # A Wednesday.
@@ -38,10 +39,7 @@ def build_settings(database_url, **overrides):
 
 def delete_all_rows(connection):
     """Empty every table. One DELETE statement is far faster than TRUNCATE on small tables."""
-    tables = connection.execute(
-        "SELECT tablename FROM pg_tables"
-        " WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
-    )
+    tables = connection.execute(SELECT_TABLE_NAMES)
     deletions = ", ".join(
         f"deleted_{index} AS (DELETE FROM {table['tablename']})"
         for index, table in enumerate(tables)

@@ -15,14 +15,14 @@ from tests.actions import (
 )
 from tests.auth.sign_in_steps import sign_in
 from tests.helpers import assert_error, get_json, run_concurrently
+from tests.table_dump import dump_tables
 
 
 def list_tables_containing(api, text):
     """Search every column of every table, except the columns that hold a gift's reason."""
-    tables = api.run_sql("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
     matches = set()
-    for table_name in (table["tablename"] for table in tables):
-        for row in api.run_sql(f"SELECT * FROM {table_name}"):
+    for table_name, rows in dump_tables(api.settings.database_url).items():
+        for row in rows:
             if table_name == "gifts":
                 del row["reason"], row["search_text"]
             if text.lower() in str(row).lower():
