@@ -68,3 +68,10 @@ def test_lookup_ignores_another_users_key(ann, bo, group_id):
     ann.give(group_id, bo, key="key")
 
     assert find_gifts(bo, "key") == []
+
+
+def test_gift_past_the_commit_deadline_is_rolled_back(api, ann, bo, group_id, monkeypatch):
+    monkeypatch.setattr("nods.context.COMMIT_DEADLINE_SECONDS", 0)
+
+    assert_error(ann.give(group_id, bo), 503, "service_unavailable")
+    assert api.count_rows("gifts") == api.count_rows("idempotency_keys") == 0

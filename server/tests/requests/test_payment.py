@@ -77,6 +77,13 @@ def test_expired_request_cannot_be_paid(api, bo, gift_request):
     assert_error(pay_request(bo, gift_request), 409, "request_expired")
 
 
+def test_payment_past_the_commit_deadline_leaves_the_request_open(bo, gift_request, monkeypatch):
+    monkeypatch.setattr("nods.context.COMMIT_DEADLINE_SECONDS", 0)
+
+    assert_error(pay_request(bo, gift_request), 503, "service_unavailable")
+    assert get_request(bo, gift_request)["state"] == "open"
+
+
 def test_retry_with_the_same_key_returns_the_same_gift(bo, gift_request):
     first = get_json(pay_request(bo, gift_request, key="key"))
 
