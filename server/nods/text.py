@@ -12,6 +12,8 @@ WHITESPACE = (
 )
 # Control characters other than the line feed, and unpaired surrogates.
 FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f\ud800-\udfff]")
+SPACE_RUNS = re.compile(r"\s{2,}")
+BLANK_LINE_RUNS = re.compile(r"\n\s*\n")
 INVISIBLE_CATEGORIES = {"Zs", "Zl", "Zp", "Cc", "Cf", "Mn", "Me"}
 # Hangul fillers and the empty Braille pattern are letters or symbols that draw nothing.
 BLANK_CHARACTERS = "\u115f\u1160\u3164\uffa0\u2800"
@@ -35,7 +37,10 @@ def is_visible(character: str) -> bool:
 def normalize_text(
     text: str, *, label: str, min_length: int, max_length: int, allow_line_breaks: bool = False
 ) -> str:
-    """Return `text` trimmed and in NFC, or raise InvalidInputError with `label` as its subject."""
+    """Return `text` trimmed and in NFC, or raise InvalidInputError with `label` as its subject.
+
+    A run of blank lines becomes one. In single-line text, so does a run of spaces.
+    """
     text = text.strip(WHITESPACE).replace("\r\n", "\n").replace("\r", "\n")
     if len(text) <= max_length * MAX_COMPOSITION_LENGTH:
         text = unicodedata.normalize("NFC", text)
@@ -53,7 +58,8 @@ def normalize_text(
         raise InvalidInputError(
             f"{label} needs at least {min_length} characters.", code="text_too_short"
         )
-    return text
+    # After the length checks, so that the app and the server count the same characters.
+    return BLANK_LINE_RUNS.sub("\n\n", text) if allow_line_breaks else SPACE_RUNS.sub(" ", text)
 
 
 def fold_text(text: str) -> str:

@@ -51,8 +51,9 @@ SELECT_MEMBER_NAMES = (
 
 
 def split_terms(search_text: str) -> list[str]:
+    """Return the distinct folded words, reading "@name" as "name"."""
     folded_text = fold_text(FORBIDDEN_CHARACTERS.sub(" ", search_text))
-    return list(dict.fromkeys(folded_text.split()))
+    return list(dict.fromkeys(word.removeprefix("@") or word for word in folded_text.split()))
 
 
 @cache

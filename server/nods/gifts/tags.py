@@ -1,4 +1,4 @@
-"""#tags in reasons. Tags that differ only in case or accents are the same tag."""
+"""#tags in reasons. A tag has a letter, and is compared without case or accents."""
 
 import re
 import unicodedata
@@ -32,7 +32,7 @@ def extract_tags(text: str) -> dict[str, str]:
     for match in TAG_PATTERN.finditer(masked_text):
         tag = text[match.start(1) : match.end(1)]
         folded_tag = fold_text(tag)
-        if len(folded_tag) <= MAX_TAG_LENGTH:
+        if len(folded_tag) <= MAX_TAG_LENGTH and any(map(str.isalpha, tag)):
             tags.setdefault(folded_tag, tag)
     return tags
 

@@ -40,4 +40,4 @@ def build_notification(
     reason: str,
 ) -> Notification:
     title = TITLE_TEMPLATES[kind].format(sender_name=sender_name, amount=amount)
-    return Notification(kind, group_id, subject_id, title, reason)
+    return Notification(kind, group_id, subject_id, title, " ".join(reason.split()))

@@ -44,3 +44,15 @@ def test_invalid_text_is_rejected(text, expected_code):
         normalize_name(text)
 
     assert error.value.code == expected_code
+
+
+def test_single_line_text_has_no_run_of_spaces():
+    assert normalize_name("Zoë \u00a0 M") == "Zoë M"
+
+
+def test_multiline_text_has_at_most_one_blank_line_in_a_row():
+    text = normalize_text(
+        "A\n\n \n\n  B\n\nC\nD", label="Text", min_length=1, max_length=20, allow_line_breaks=True
+    )
+
+    assert text == "A\n\n  B\n\nC\nD"

@@ -29,6 +29,8 @@ def search_reasons(user, group_id, search_text):
         ("' OR 1=1 --", "Typed ' or 1=1 --", "Typed nothing"),
         ("shift  covered", "Covered my shift", "Covered my lunch"),
         ("shift\x00", "Covered my shift", "Made lunch"),
+        ("@", "Lunch @ noon", "Lunch at noon"),
+        ("#1", "You are #1", "You are 1"),
         ("#team", "Great #Team!", "Great #teamwork"),
         ("#EQUIPE", "Merci #équipe", "Merci equipe"),
     ],
@@ -40,14 +42,15 @@ def test_search_matches_reason(ann, bo, group_id, search_text, matching_reason, 
     assert search_reasons(ann, group_id, search_text) == [matching_reason]
 
 
-def test_search_matches_either_participants_name(api, ann, bo, group_id):
+@pytest.mark.parametrize("search_text", ["zoe", "@Zoë"])
+def test_search_matches_either_participants_name(api, ann, bo, group_id, search_text):
     zoe = api.create_user("Zoë Adler")
     api.add_member(group_id, zoe)
     ann.give(group_id, zoe, 1, "First")
     ann.give(group_id, bo, 1, "Second")
     zoe.give(group_id, bo, 1, "Third")
 
-    assert search_reasons(ann, group_id, "zoe") == ["Third", "First"]
+    assert search_reasons(ann, group_id, search_text) == ["Third", "First"]
 
 
 def test_search_combines_a_name_with_a_word(ann, bo, cy, group_id):

@@ -20,6 +20,7 @@ def list_tags(user, group_id):
         ("C# and issue#12 and # alone", []),
         ("#Équipe #equipe", ["Équipe"]),
         ("#धन्यवाद #感謝", ["धन्यवाद", "感謝"]),
+        ("You are #1 in #2027 at #5k", ["5k"]),
         ("#️⃣ keycap", []),
     ],
 )

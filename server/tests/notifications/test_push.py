@@ -29,6 +29,13 @@ def test_gift_notifies_its_recipient(api, ann, bo, group_id):
     ]
 
 
+def test_notification_has_the_reason_on_one_line(api, ann, bo, group_id):
+    ann.give(group_id, bo, reason="Saved the launch\n\nreally")
+
+    [message] = wait_for_push_messages(api)
+    assert message.message == "Saved the launch really"
+
+
 def test_batch_notifies_each_recipient(api, ann, bo, cy, group_id):
     register_token(cy, "cy-token")
     body = {"groupId": group_id, "toUserIds": [bo.id, cy.id], "amount": 2, "reason": "Great launch"}
