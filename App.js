@@ -7,8 +7,8 @@ import { Provider } from "react-redux";
 
 import ErrorBoundary from "./Src/Components/ErrorBoundary/ErrorBoundary";
 import { ToastProvider } from "./Src/Components/Toast/Toast";
-import { AdaptersContext } from "./Src/Hooks/Shared/useAdapters";
 import { useStartup } from "./Src/Hooks/Session/useStartup";
+import { AdaptersContext } from "./Src/Hooks/Shared/useAdapters";
 import AppNavigation from "./Src/Navigation/AppNavigation";
 import AppLockGate from "./Src/Screens/Overlays/AppLock/AppLockGate";
 import { createAppStore } from "./Src/Store/createAppStore";

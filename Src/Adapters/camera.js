@@ -1,13 +1,9 @@
 import { Camera, CameraView } from "expo-camera";
 import { StyleSheet } from "react-native";
 
-const BARCODE_SCANNER_SETTINGS = { barcodeTypes: ["qr"] };
+import { convertPermission } from "./convertPermission";
 
-/** @returns {"granted" | "requestable" | "denied"} "denied" can be changed only in Settings. */
-function convertPermission({ granted, canAskAgain }) {
-  if (granted) return "granted";
-  return canAskAgain ? "requestable" : "denied";
-}
+const BARCODE_SCANNER_SETTINGS = { barcodeTypes: ["qr"] };
 
 /** Fills its parent, and calls `onScan(text)` for every frame that contains a QR code. */
 function Scanner({ isTorchOn, onScan, onError }) {

@@ -44,8 +44,8 @@ beforeEach(() => {
 describe("camera", () => {
   test.each([
     [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
-    [{ status: "undetermined", granted: false, canAskAgain: true }, "requestable"],
-    [{ status: "denied", granted: false, canAskAgain: true }, "requestable"],
+    [{ status: "undetermined", granted: false, canAskAgain: true }, "undetermined"],
+    [{ status: "denied", granted: false, canAskAgain: true }, "undetermined"],
     [{ status: "denied", granted: false, canAskAgain: false }, "denied"],
   ])("converts the permission response %j to %s", async (response, expected) => {
     Camera.getCameraPermissionsAsync.mockResolvedValue(response);

@@ -1,5 +1,7 @@
 import * as Notifications from "expo-notifications";
 
+import { convertPermission } from "./convertPermission";
+
 // Equal to `defaultChannel` in app.config.js.
 const ANDROID_CHANNEL_ID = "default";
 
@@ -10,11 +12,6 @@ const ANDROID_CHANNEL_ID = "default";
  * @property {{ kind: string, groupId: string, giftId?: string, requestId?: string }} data
  * @property {boolean} isTapped False when it arrived while the app was in the foreground.
  */
-
-function convertPermission({ granted, canAskAgain }) {
-  if (granted) return "granted";
-  return canAskAgain ? "undetermined" : "denied";
-}
 
 function convertNotification({ request: { content } }, isTapped) {
   return { title: content.title, message: content.body, data: content.data, isTapped };

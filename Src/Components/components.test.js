@@ -2,7 +2,8 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { BackHandler, Text } from "react-native";
 
 import Button from "./Button/Button";
-import Dialog, { DialogProvider } from "./Dialog/Dialog";
+import Dialog from "./Dialog/Dialog";
+import { DialogProvider } from "./Dialog/DialogProvider";
 import ErrorBoundary from "./ErrorBoundary/ErrorBoundary";
 import Sheet from "./Sheet/Sheet";
 

@@ -2,9 +2,9 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useState } from "react";
 
-import { DialogProvider } from "../Components/Dialog/Dialog";
-import { useAuthStatus } from "../Hooks/Session/useAuthStatus";
+import { DialogProvider } from "../Components/Dialog/DialogProvider";
 import { useIncomingLinks } from "../Hooks/Links/usePendingLink";
+import { useAuthStatus } from "../Hooks/Session/useAuthStatus";
 import InviteSheetProvider from "../Screens/Overlays/InviteSheet/InviteSheetProvider";
 import { useTheme } from "../Theme/theme";
 import { navigationRef } from "./navigationRef";

@@ -1,7 +1,7 @@
-import { useIsLocked } from "../Hooks/Security/useIsLocked";
-import { useLiveUpdates } from "../Hooks/Session/useLiveUpdates";
 import { usePendingLinkNavigation } from "../Hooks/Links/usePendingLink";
 import { usePushNotifications } from "../Hooks/Notifications/usePushNotifications";
+import { useIsLocked } from "../Hooks/Security/useIsLocked";
+import { useLiveUpdates } from "../Hooks/Session/useLiveUpdates";
 import SessionOverlays from "../Screens/Overlays/SessionOverlays/SessionOverlays";
 
 function UnlockedEffects() {

@@ -1,21 +1,8 @@
 import { api } from "./api";
-import { groupService, updateCachedGroup } from "./groupService";
+import { createWriteThrough } from "./createWriteThrough";
+import { removeCachedGroup, updateCachedGroup } from "./groupService";
 
-/** Thunk that drops a group from the cached list. */
-function removeCachedGroup(groupId) {
-  return groupService.util.updateQueryData("getGroups", undefined, (groups) => {
-    groups.items = groups.items.filter(({ id }) => id !== groupId);
-  });
-}
-
-/** Returns a `queryFn` that dispatches `getCacheUpdate(arg, data)` before a success resolves. */
-function createWriteThrough(getRequest, getCacheUpdate) {
-  return async (arg, { dispatch }, extraOptions, sendRequest) => {
-    const result = await sendRequest(getRequest(arg));
-    if (!result.error) dispatch(getCacheUpdate(arg, result.data));
-    return result;
-  };
-}
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 const mergeCachedGroup = ({ groupId }, changes) =>
   updateCachedGroup(groupId, (group) => Object.assign(group, changes));
@@ -29,6 +16,7 @@ const getMembershipTags = (result, error, { groupId }) => [
 
 export const administrationService = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas["GroupResponse"]} */
     updateGroup: build.mutation({
       queryFn: createWriteThrough(
         ({ groupId, ...changes }) => ({
@@ -40,6 +28,7 @@ export const administrationService = api.injectEndpoints({
       ),
       invalidatesTags: ["Groups"],
     }),
+    /** @returns {Schemas["GroupResponse"]} */
     setLeaderboard: build.mutation({
       queryFn: createWriteThrough(
         ({ groupId, leaderboardOn }) => ({
@@ -51,6 +40,7 @@ export const administrationService = api.injectEndpoints({
       ),
       invalidatesTags: ["Groups"],
     }),
+    /** @returns {Schemas["RoleResponse"]} */
     setMemberRole: build.mutation({
       query: ({ role, ...member }) => ({
         method: "PATCH",

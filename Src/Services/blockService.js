@@ -1,7 +1,10 @@
 import { api } from "./api";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
 export const blockService = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas["Page_Person_"]} */
     getBlocks: build.query({
       query: () => ({ url: "/me/blocks" }),
       providesTags: ["Blocks"],

@@ -1,6 +1,6 @@
 import { api, CURSOR_PAGING } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["GiftResponse"]} Gift */
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 /**
  * One press of the confirm button. With `requestId`, it pays that request.
@@ -24,7 +24,10 @@ function getSubmissionRoute({ groupId, recipients, amount, reason, requestId }) 
 
 export const giftService = api.injectEndpoints({
   endpoints: (build) => ({
-    /** Provides no tag, since invalidation would delete the offline copy; see giftCache.js. */
+    /**
+     * Provides no tag, since invalidation would delete the offline copy; see giftCache.js.
+     * @returns {Schemas["Page_GiftResponse_"]}
+     */
     getFeed: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: groupId, pageParam: cursor }) => ({
@@ -33,6 +36,7 @@ export const giftService = api.injectEndpoints({
       }),
       keepUnusedDataFor: Infinity,
     }),
+    /** @returns {Schemas["Page_GiftResponse_"]} */
     getFilteredFeed: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: { groupId, direction, userId, searchText }, pageParam: cursor }) => ({
@@ -40,16 +44,20 @@ export const giftService = api.injectEndpoints({
         params: { direction, userId, searchText, cursor },
       }),
     }),
+    /** @returns {Schemas["GiftDetailsResponse"]} */
     getGift: build.query({
       query: (giftId) => ({ url: `/gifts/${giftId}` }),
       providesTags: (result, error, giftId) => [{ type: "Gift", id: giftId }],
     }),
+    /** @returns {Schemas["Page_TagCount_"]} */
     getTags: build.query({
       query: (groupId) => ({ url: `/groups/${groupId}/tags` }),
     }),
+    /** @returns {Schemas["Page_GiftResponse_"]} */
     findGiftsByKey: build.query({
       query: (idempotencyKey) => ({ url: "/gifts", params: { idempotencyKey } }),
     }),
+    /** @returns {Schemas["BatchReceipt"]} */
     sendGift: build.mutation({
       query: (submission) => ({
         ...getSubmissionRoute(submission),
@@ -58,6 +66,7 @@ export const giftService = api.injectEndpoints({
       }),
       transformResponse: ({ gift, gifts = [gift], ...balances }) => ({ gifts, ...balances }),
     }),
+    /** @returns {Schemas["ReactionsResponse"]} */
     setReaction: build.mutation({
       query: ({ giftId, emoji, hasReacted }) => ({
         url: `/gifts/${giftId}/reactions`,

@@ -1,15 +1,19 @@
 import { api } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["GroupResponse"]} Group */
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 export const groupService = api.injectEndpoints({
   endpoints: (build) => ({
-    /** The single source of each group's data. */
+    /**
+     * The single source of each group's data.
+     * @returns {Schemas["Page_GroupResponse_"]}
+     */
     getGroups: build.query({
       query: () => ({ url: "/groups" }),
       providesTags: ["Groups"],
       keepUnusedDataFor: Infinity,
     }),
+    /** @returns {Schemas["GroupResponse"]} */
     createGroup: build.mutation({
       query: ({ name, timeZone }) => ({ url: "/groups", method: "POST", data: { name, timeZone } }),
       // Also invalidated on an error: a call with no response may have created the group.
@@ -24,6 +28,12 @@ export function upsertCachedGroup(group) {
     const index = items.findIndex(({ id }) => id === group.id);
     if (index === -1) items.unshift(group);
     else items[index] = group;
+  });
+}
+
+export function removeCachedGroup(groupId) {
+  return groupService.util.updateQueryData("getGroups", undefined, (groups) => {
+    groups.items = groups.items.filter(({ id }) => id !== groupId);
   });
 }
 

@@ -1,21 +1,27 @@
 import { api } from "./api";
 import { upsertCachedGroup } from "./groupService";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
 const getInviteTags = (result, error, { groupId }) => [{ type: "Invites", id: groupId }];
 
 export const inviteService = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas["InvitePreview"]} */
     getInvitePreview: build.query({
       query: (token) => ({ url: `/invites/${token}` }),
     }),
+    /** @returns {Schemas["Page_InviteResponse_"]} */
     getInvites: build.query({
       query: (groupId) => ({ url: `/groups/${groupId}/invites` }),
       providesTags: (result, error, groupId) => [{ type: "Invites", id: groupId }],
     }),
+    /** @returns {Schemas["InviteLinkResponse"]} */
     createInvite: build.mutation({
       query: (invite) => ({ method: "POST", url: "/invites", data: invite }),
       invalidatesTags: getInviteTags,
     }),
+    /** @returns {Schemas["GroupResponse"]} */
     acceptInvite: build.mutation({
       /** Resolves once the group is in the cached list, where its screens read it. */
       async queryFn(token, { dispatch }, extraOptions, sendRequest) {
@@ -29,6 +35,7 @@ export const inviteService = api.injectEndpoints({
       },
       invalidatesTags: ["Groups"],
     }),
+    /** @returns {Schemas["InviteLinkResponse"]} */
     resendInvite: build.mutation({
       query: ({ groupId, inviteId }) => ({
         method: "POST",
@@ -36,6 +43,7 @@ export const inviteService = api.injectEndpoints({
       }),
       invalidatesTags: getInviteTags,
     }),
+    /** @returns {Schemas["InviteResponse"]} */
     cancelInvite: build.mutation({
       query: ({ groupId, inviteId }) => ({
         method: "POST",

@@ -2,7 +2,7 @@ import { refetchRequested } from "../Store/connectionSlice";
 import { notificationReceived, viewerActivityOccurred } from "../Store/notificationSlice";
 import { api } from "./api";
 import { addGiftToCache, applyReactionChange, markGiftHidden } from "./giftCache";
-import { groupService } from "./groupService";
+import { removeCachedGroup } from "./groupService";
 
 const GROUP_TAG_TYPES = ["Members", "Invites", "Rankings", "Insights", "Reports"];
 
@@ -35,11 +35,7 @@ const EVENT_HANDLERS = {
   group_changed: ({ dispatch }, { groupId }) =>
     dispatch(invalidateTags(["Groups", ...GROUP_TAG_TYPES.map((type) => ({ type, id: groupId }))])),
   group_removed({ dispatch }, { groupId }) {
-    dispatch(
-      groupService.util.updateQueryData("getGroups", undefined, (groups) => {
-        groups.items = groups.items.filter((group) => group.id !== groupId);
-      }),
-    );
+    dispatch(removeCachedGroup(groupId));
     dispatch(invalidateTags(["Groups", "Requests"]));
   },
 

@@ -1,10 +1,13 @@
 import { api } from "./api";
 
-/** @typedef {import("./apiTypes").components["schemas"]["MemberResponse"]} Member */
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 export const memberService = api.injectEndpoints({
   endpoints: (build) => ({
-    /** Every active member, in one page, ordered by name. */
+    /**
+     * Every active member, in one page, ordered by name.
+     * @returns {Schemas["Page_MemberResponse_"]}
+     */
     getMembers: build.query({
       query: (groupId) => ({ url: `/groups/${groupId}/members` }),
       providesTags: (result, error, groupId) => [{ type: "Members", id: groupId }],

@@ -1,15 +1,8 @@
 import { api } from "./api";
+import { createWriteThrough } from "./createWriteThrough";
 import { updateCachedGroup } from "./groupService";
 
-/** Stores the confirmed value at once, so that a switch never shows its previous one in between. */
-function updateCacheOnSuccess(createUpdate) {
-  return (arg, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(
-      () => dispatch(createUpdate(arg)),
-      // The caller of the mutation reports the error.
-      () => {},
-    );
-}
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 export const notificationService = api.injectEndpoints({
   endpoints: (build) => ({
@@ -20,28 +13,33 @@ export const notificationService = api.injectEndpoints({
         data: { deviceId, token, platform },
       }),
     }),
+    /** @returns {Schemas["NotificationSettings"]} */
     getNotificationSettings: build.query({
       query: () => ({ url: "/me/notification-settings" }),
       providesTags: ["NotificationSettings"],
     }),
+    /** @returns {Schemas["NotificationSettings"]} */
     updateNotificationSettings: build.mutation({
-      query: (changes) => ({ url: "/me/notification-settings", method: "PATCH", data: changes }),
-      onQueryStarted: updateCacheOnSuccess((changes) =>
-        api.util.updateQueryData("getNotificationSettings", undefined, (settings) => {
-          Object.assign(settings, changes);
-        }),
+      queryFn: createWriteThrough(
+        (changes) => ({ url: "/me/notification-settings", method: "PATCH", data: changes }),
+        (changes) =>
+          api.util.updateQueryData("getNotificationSettings", undefined, (settings) => ({
+            ...settings,
+            ...changes,
+          })),
       ),
     }),
     setGroupMuted: build.mutation({
-      query: ({ groupId, isMuted }) => ({
-        url: `/groups/${groupId}/mute`,
-        method: "PUT",
-        data: { isMuted },
-      }),
-      onQueryStarted: updateCacheOnSuccess(({ groupId, isMuted }) =>
-        updateCachedGroup(groupId, (group) => {
-          group.isMuted = isMuted;
+      queryFn: createWriteThrough(
+        ({ groupId, isMuted }) => ({
+          url: `/groups/${groupId}/mute`,
+          method: "PUT",
+          data: { isMuted },
         }),
+        ({ groupId, isMuted }) =>
+          updateCachedGroup(groupId, (group) => {
+            group.isMuted = isMuted;
+          }),
       ),
     }),
   }),

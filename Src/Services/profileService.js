@@ -1,42 +1,49 @@
 import { api } from "./api";
+import { createWriteThrough } from "./createWriteThrough";
 
-/** @typedef {import("./apiTypes").components["schemas"]["Me"]} Me */
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 /** The cached data that shows the user's name or photo. */
 const PERSON_TAGS = ["Groups", "Members", "Rankings", "Insights"];
 
-async function mergeResponseIntoProfile(arg, { dispatch, queryFulfilled }) {
-  // The caller of the mutation reports a failure.
-  const { data } = await queryFulfilled.catch(() => ({ data: {} }));
-  dispatch(api.util.updateQueryData("getMe", undefined, (me) => ({ ...me, ...data })));
+const mergeCachedProfile = (arg, changes) =>
+  api.util.updateQueryData("getMe", undefined, (me) => ({ ...me, ...changes }));
+
+function createUploadRequest(file) {
+  const data = new FormData();
+  data.append("file", file);
+  // Without the header, axios labels the body as URL-encoded and Android refuses to send it.
+  const headers = { "Content-Type": "multipart/form-data" };
+  return { url: "/me/photo", method: "PUT", data, headers };
 }
 
 export const profileService = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas["Me"]} */
     getMe: build.query({
       query: () => ({ url: "/me" }),
       providesTags: ["Me"],
       keepUnusedDataFor: Infinity,
     }),
+    /** @returns {Schemas["Me"]} */
     updateMe: build.mutation({
-      query: (data) => ({ url: "/me", method: "PATCH", data }),
-      onQueryStarted: mergeResponseIntoProfile,
+      queryFn: createWriteThrough(
+        (data) => ({ url: "/me", method: "PATCH", data }),
+        mergeCachedProfile,
+      ),
       invalidatesTags: (me, error, { displayName }) => (me && displayName ? PERSON_TAGS : []),
     }),
+    /** @returns {Schemas["PhotoResponse"]} */
     uploadPhoto: build.mutation({
-      query: (file) => {
-        const data = new FormData();
-        data.append("file", file);
-        // Without the header, axios labels the body as URL-encoded and Android refuses to send it.
-        const headers = { "Content-Type": "multipart/form-data" };
-        return { url: "/me/photo", method: "PUT", data, headers };
-      },
-      onQueryStarted: mergeResponseIntoProfile,
+      queryFn: createWriteThrough(createUploadRequest, mergeCachedProfile),
       invalidatesTags: (result) => (result ? PERSON_TAGS : []),
     }),
+    /** @returns {Schemas["PhotoResponse"]} */
     deletePhoto: build.mutation({
-      query: () => ({ url: "/me/photo", method: "DELETE" }),
-      onQueryStarted: mergeResponseIntoProfile,
+      queryFn: createWriteThrough(
+        () => ({ url: "/me/photo", method: "DELETE" }),
+        mergeCachedProfile,
+      ),
       invalidatesTags: (result) => (result ? PERSON_TAGS : []),
     }),
   }),

@@ -1,7 +1,10 @@
 import { api } from "./api";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
 export const rankingService = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas["LeaderboardResponse"]} */
     getLeaderboard: build.query({
       query: ({ groupId, period }) => ({
         url: `/groups/${groupId}/leaderboard`,
@@ -10,7 +13,10 @@ export const rankingService = api.injectEndpoints({
       // Each live gift invalidates the group's insights.
       providesTags: (result, error, { groupId }) => [{ type: "Insights", id: groupId }],
     }),
-    /** With no `weekStart`, the server answers with last week's titles. */
+    /**
+     * With no `weekStart`, the server answers with last week's titles.
+     * @returns {Schemas["TitlesResponse"]}
+     */
     getTitles: build.query({
       query: ({ groupId, weekStart }) => ({
         url: `/groups/${groupId}/titles`,

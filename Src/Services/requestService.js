@@ -1,26 +1,25 @@
 import { api, CURSOR_PAGING } from "./api";
+import { createWriteThrough } from "./createWriteThrough";
 
-/** @typedef {import("./apiTypes").components["schemas"]["GiftRequestResponse"]} GiftRequest */
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
 
 /** Applies a declined or cancelled request at once, so that its card does not await the refetch. */
-async function updateListedRequest(direction, { dispatch, queryFulfilled }) {
-  // The caller of the mutation reports an error.
-  const result = await queryFulfilled.catch(() => null);
-  if (!result) return;
-  dispatch(
-    api.util.updateQueryData("getRequests", direction, ({ pages }) => {
-      const request = pages.flatMap(({ items }) => items).find(({ id }) => id === result.data.id);
-      if (request?.state !== "open") return;
-      Object.assign(request, result.data);
-      pages[0].openCount -= 1;
-    }),
-  );
+function updateListedRequest(direction, resolvedRequest) {
+  return api.util.updateQueryData("getRequests", direction, ({ pages }) => {
+    const request = pages.flatMap(({ items }) => items).find(({ id }) => id === resolvedRequest.id);
+    if (request?.state !== "open") return;
+    Object.assign(request, resolvedRequest);
+    pages[0].openCount -= 1;
+  });
 }
 
 /** Paying is a gift, so it is sent by the gift submission code, under an idempotency key. */
 export const requestService = api.injectEndpoints({
   endpoints: (build) => ({
-    /** The argument is the direction, "incoming" or "outgoing". */
+    /**
+     * The argument is the direction, "incoming" or "outgoing".
+     * @returns {Schemas["GiftRequestPage"]}
+     */
     getRequests: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg: direction, pageParam: cursor }) => ({
@@ -30,10 +29,12 @@ export const requestService = api.injectEndpoints({
       providesTags: ["Requests"],
       keepUnusedDataFor: Infinity,
     }),
+    /** @returns {Schemas["GiftRequestResponse"]} */
     getRequest: build.query({
       query: (requestId) => ({ url: `/requests/${requestId}` }),
       providesTags: ["Requests"],
     }),
+    /** @returns {Schemas["GiftRequestResponse"]} */
     createRequest: build.mutation({
       query: ({ groupId, toUserId, amount, reason }) => ({
         url: "/requests",
@@ -42,14 +43,20 @@ export const requestService = api.injectEndpoints({
       }),
       invalidatesTags: ["Requests"],
     }),
+    /** @returns {Schemas["GiftRequestResponse"]} */
     declineRequest: build.mutation({
-      query: (requestId) => ({ url: `/requests/${requestId}/decline`, method: "POST" }),
-      onQueryStarted: (requestId, lifecycle) => updateListedRequest("incoming", lifecycle),
+      queryFn: createWriteThrough(
+        (requestId) => ({ url: `/requests/${requestId}/decline`, method: "POST" }),
+        (requestId, request) => updateListedRequest("incoming", request),
+      ),
       invalidatesTags: ["Requests"],
     }),
+    /** @returns {Schemas["GiftRequestResponse"]} */
     cancelRequest: build.mutation({
-      query: (requestId) => ({ url: `/requests/${requestId}/cancel`, method: "POST" }),
-      onQueryStarted: (requestId, lifecycle) => updateListedRequest("outgoing", lifecycle),
+      queryFn: createWriteThrough(
+        (requestId) => ({ url: `/requests/${requestId}/cancel`, method: "POST" }),
+        (requestId, request) => updateListedRequest("outgoing", request),
+      ),
       invalidatesTags: ["Requests"],
     }),
   }),

@@ -1,7 +1,10 @@
 import { api } from "./api";
 
+/** @typedef {import("./apiTypes").components["schemas"]} Schemas */
+
 export const walletService = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @returns {Schemas["WalletLinks"]} */
     createWalletPass: build.mutation({
       query: (groupId) => ({ url: `/groups/${groupId}/wallet-pass`, method: "POST" }),
     }),

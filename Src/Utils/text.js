@@ -49,3 +49,6 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 export function formatLengthCounter(text, maxLength) {
   return `${countCodePoints(normalizeText(text))} / ${maxLength}`;
 }
+
+/** Starts an English sentence, so that a right-to-left name in it does not reverse its order. */
+export const LEFT_TO_RIGHT_MARK = "\u200e";

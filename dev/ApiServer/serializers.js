@@ -55,6 +55,7 @@ function serializeLatestGift(state, groupId) {
 /** The group as the holder of `membership` sees it. */
 export function serializeGroup(state, membership) {
   const { groupId, role, givingBalance, receivedBalance, isMuted } = membership;
+ openReportCount: 0,
   const memberships = listMemberships(state, groupId);
   return {
     ...findById(state.groups, groupId),

@@ -17,7 +17,7 @@ export function createFakeCamera() {
   }
 
   return {
-    permission: "requestable",
+    permission: "undetermined",
     requestResult: "granted",
     async getPermission() {
       return this.permission;

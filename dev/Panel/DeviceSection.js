@@ -4,8 +4,7 @@ import { saveDevSettings } from "../devSettings";
 import ChipRow from "./ChipRow";
 
 const CONNECTION_LABELS = { online: "Online", offline: "Offline" };
-const PUSH_LABELS = { granted: "Granted", undetermined: "Not asked", denied: "Denied" };
-const CAMERA_LABELS = { granted: "Granted", requestable: "Not asked", denied: "Denied" };
+const PERMISSION_LABELS = { granted: "Granted", undetermined: "Not asked", denied: "Denied" };
 
 const BIOMETRIC_DEVICE_LABELS = {
   faceId: "Face ID",
@@ -50,7 +49,7 @@ export default function DeviceSection({ adapters, settings, hasFakeDevice }) {
       />
       <ChipRow
         title="Notification permission"
-        labels={PUSH_LABELS}
+        labels={PERMISSION_LABELS}
         selectedValue={pushGateway.permission}
         onSelect={(permission) => applyChanges(pushGateway, { permission })}
       />
@@ -58,7 +57,7 @@ export default function DeviceSection({ adapters, settings, hasFakeDevice }) {
         <>
           <ChipRow
             title="Camera permission"
-            labels={CAMERA_LABELS}
+            labels={PERMISSION_LABELS}
             selectedValue={camera.permission}
             onSelect={(permission) => applyChanges(camera, { permission })}
           />

@@ -12,8 +12,6 @@ import Notice from "../Notice/Notice";
 import { DialogPortal } from "./DialogProvider";
 import useStyles from "./DialogStyles";
 
-export { DialogProvider } from "./DialogProvider";
-
 const FADE_IN = FadeIn.duration(160);
 
 function DialogContent({

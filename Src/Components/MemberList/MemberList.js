@@ -1,5 +1,3 @@
-import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
-import { FlashList } from "@shopify/flash-list";
 import { useContext, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,13 +9,8 @@ import Divider from "../Divider/Divider";
 import EmptyState from "../EmptyState/EmptyState";
 import SearchField from "../SearchField/SearchField";
 import IsInSheetContext from "../Sheet/IsInSheetContext";
+import VirtualList from "../VirtualList/VirtualList";
 import useStyles from "./MemberListStyles";
-
-const POSITION_OPTIONS = { disabled: true };
-
-function SheetFlashList(listProps) {
-  return <FlashList renderScrollComponent={useBottomSheetScrollableCreator()} {...listProps} />;
-}
 
 /** A search field over a virtualized list. It fills its parent, which must have a bounded height. */
 export default function MemberList({ members, renderMember, header, style, ...listProps }) {
@@ -30,7 +23,6 @@ export default function MemberList({ members, renderMember, header, style, ...li
     [members, searchText],
   );
   const isInSheet = useContext(IsInSheetContext);
-  const List = isInSheet ? SheetFlashList : FlashList;
 
   return (
     <View style={[styles.container, style]}>
@@ -40,7 +32,7 @@ export default function MemberList({ members, renderMember, header, style, ...li
         onChangeText={setSearchText}
         style={[styles.search, isInSheet && styles.sheetSearch]}
       />
-      <List
+      <VirtualList
         data={matchingMembers}
         keyExtractor={getPersonId}
         renderItem={({ item }) => renderMember(item)}
@@ -54,9 +46,6 @@ export default function MemberList({ members, renderMember, header, style, ...li
             message="Check the spelling, or try a shorter search."
           />
         }
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: spacing.lg,
           paddingBottom: insets.bottom + spacing.lg,

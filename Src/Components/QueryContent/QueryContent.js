@@ -11,7 +11,12 @@ const DEFAULT_SKELETON = <SkeletonList variant="row" count={5} />;
  * Renders the loading, error and offline states of a `useScreenQuery` result, then
  * `children(data)` once there is data. A failed refetch keeps the data, under a notice.
  */
-export default function QueryContent({ query, skeleton = DEFAULT_SKELETON, children }) {
+export default function QueryContent({
+  query,
+  skeleton = DEFAULT_SKELETON,
+  noticeStyle,
+  children,
+}) {
   const { data, error, isOffline, cachedAt, retry } = query;
 
   if (data === undefined && isOffline) {
@@ -28,9 +33,14 @@ export default function QueryContent({ query, skeleton = DEFAULT_SKELETON, child
 
   return (
     <>
-      {isOffline && <OfflineBanner savedAt={cachedAt} />}
+      {isOffline && <OfflineBanner savedAt={cachedAt} style={noticeStyle} />}
       {error && !isOffline && (
-        <Notice message={getErrorMessage(error)} actionLabel="Retry" onAction={() => retry()} />
+        <Notice
+          message={getErrorMessage(error)}
+          actionLabel="Retry"
+          onAction={() => retry()}
+          style={noticeStyle}
+        />
       )}
       {children?.(data)}
     </>

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { formatAmount } from "../../Utils/amounts";
 import { formatDaysLeft } from "../../Utils/dates";
+import { LEFT_TO_RIGHT_MARK } from "../../Utils/text";
 import AmountBadge from "../AmountBadge/AmountBadge";
 import AppText from "../AppText/AppText";
 import Avatar from "../Avatar/Avatar";
@@ -9,9 +10,6 @@ import Card from "../Card/Card";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import RequestActions from "./RequestActions";
 import useStyles from "./RequestCardStyles";
-
-// A right-to-left name must not reorder the English sentence that it begins.
-const LEFT_TO_RIGHT_MARK = "\u200e";
 
 /** An open request. `onPress` opens its details; `actionProps` are those of RequestActions. */
 export default function RequestCard({ request, onPress, style, ...actionProps }) {

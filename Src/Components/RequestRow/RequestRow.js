@@ -3,20 +3,19 @@ import { View } from "react-native";
 import { formatAmount } from "../../Utils/amounts";
 import AppText from "../AppText/AppText";
 import Avatar from "../Avatar/Avatar";
-import Divider from "../Divider/Divider";
+import CardSegment from "../CardSegment/CardSegment";
 import RequestStateBadge, { REQUEST_STATE_LABELS } from "../RequestStateBadge/RequestStateBadge";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./RequestRowStyles";
 
-/** A resolved request. Consecutive rows, from `isFirst` to `isLast`, draw one card. */
+/** A resolved request. */
 export default function RequestRow({ request, isFirst, isLast, onPress }) {
   const styles = useStyles();
   const { counterpart, counterpartName, reason, state } = request;
   const amount = formatAmount(request.amount);
 
   return (
-    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-      {!isFirst && <Divider />}
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <SpringPressable
         aria-label={`${counterpartName}, ${amount}, ${REQUEST_STATE_LABELS[state]}, ${reason}`}
         onPress={() => onPress(request)}
@@ -36,6 +35,6 @@ export default function RequestRow({ request, isFirst, isLast, onPress }) {
         </View>
         <RequestStateBadge state={state} />
       </SpringPressable>
-    </View>
+    </CardSegment>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../../Theme/theme";
+import { useBottomPadding } from "../../Theme/useBottomPadding";
 import Gradient from "../Gradient/Gradient";
 import PullToRefresh from "../PullToRefresh/PullToRefresh";
 import useStyles from "./ScreenStyles";
@@ -32,7 +33,7 @@ export default function Screen({
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight - spacing.lg > bodyHeight;
   const isNavy = tone === "navy";
-  const bottomPadding = Math.max(insets.bottom + spacing.xs, spacing.lg);
+  const bottomPadding = useBottomPadding();
 
   return (
     <View style={[styles.screen, isNavy && styles.navyScreen, style]}>

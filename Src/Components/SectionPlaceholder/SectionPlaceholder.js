@@ -1,10 +1,24 @@
 import Notice from "../Notice/Notice";
 import SkeletonList from "../SkeletonList/SkeletonList";
 
-/** Stands in for one section's rows while `query` has no data, so that the others stay usable. */
-export default function SectionPlaceholder({ query, subject }) {
+const DEFAULT_SKELETON = <SkeletonList variant="row" count={2} />;
+
+/** QueryContent's counterpart for one section with no data yet; the rest of the screen stays usable. */
+export default function SectionPlaceholder({
+  query,
+  subject,
+  skeleton = DEFAULT_SKELETON,
+  noticeStyle,
+}) {
   if (query.isOffline) {
-    return <Notice tone="info" message={`${subject} will show when you’re back online.`} />;
+    return (
+      <Notice
+        tone="info"
+        icon="cloud-off-outline"
+        message={`${subject} will show when you’re back online.`}
+        style={noticeStyle}
+      />
+    );
   }
   if (query.error) {
     return (
@@ -12,8 +26,9 @@ export default function SectionPlaceholder({ query, subject }) {
         message={`${subject} didn’t load.`}
         actionLabel="Retry"
         onAction={() => query.retry()}
+        style={noticeStyle}
       />
     );
   }
-  return <SkeletonList variant="row" count={2} />;
+  return skeleton;
 }

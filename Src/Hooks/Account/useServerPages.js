@@ -1,13 +1,13 @@
-import { useToast } from "../../Components/Toast/Toast";
+import { useAction } from "../Shared/useAction";
 import { useAdapters } from "../Shared/useAdapters";
 
 /** Returns `openPage(path)`, which opens one of the server's web pages in the browser. */
 export function useServerPages() {
   const { http, links } = useAdapters();
-  const { showToast } = useToast();
+  const [runAction] = useAction();
 
   return (path) =>
-    links
-      .openUrl(`${http.baseUrl}${path}`)
-      .catch(() => showToast("Your browser couldn’t be opened.", { tone: "error" }));
+    runAction(() => links.openUrl(`${http.baseUrl}${path}`), {
+      errorMessage: "Your browser couldn’t be opened.",
+    });
 }

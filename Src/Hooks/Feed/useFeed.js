@@ -50,11 +50,11 @@ export function useFeed({ groupId, direction, userId, searchText }) {
 
   return {
     ...screenQuery,
+    data: gifts,
+    // A failed later page is reported at the end of the list, by `isNextPageError`.
+    error: query.isFetchNextPageError ? undefined : screenQuery.error,
     gifts: gifts ?? [],
-    hasData: gifts !== undefined,
     isFiltered,
-    isFetching,
-    hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     isNextPageError: query.isFetchNextPageError,
     loadMore,

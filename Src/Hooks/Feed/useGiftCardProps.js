@@ -4,9 +4,9 @@ import { useDispatch } from "react-redux";
 
 import { useToast } from "../../Components/Toast/Toast";
 import { reactToGift } from "../../Services/giftCache";
+import { useGroup } from "../Groups/useGroup";
 import { useAdapters } from "../Shared/useAdapters";
 import { useCurrentMinute } from "../Shared/useCurrentMinute";
-import { useGroup } from "../Groups/useGroup";
 import { useMe } from "../Shared/useMe";
 
 /** Every GiftCard prop but `gift`. Each keeps its identity, so memoized cards do not re-render. */

@@ -2,11 +2,11 @@ import { useCallback, useMemo } from "react";
 
 import { useGetGroupsQuery } from "../../Services/groupService";
 import { useGetTitlesQuery } from "../../Services/rankingService";
+import { useScreenQuery } from "../Shared/useScreenQuery";
 import { useFeed } from "./useFeed";
 import { useFeedFilters } from "./useFeedFilters";
 import { useFeedPosition } from "./useFeedPosition";
 import { useGiftCardProps } from "./useGiftCardProps";
-import { useScreenQuery } from "../Shared/useScreenQuery";
 
 export function useGroupFeed(group, initialSearchText) {
   const groupId = group.id;

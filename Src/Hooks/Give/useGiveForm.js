@@ -9,8 +9,8 @@ import { getPersonId } from "../../Utils/names";
 import { reasonSchema } from "../../Utils/validation";
 import { useAdapters } from "../Shared/useAdapters";
 import { useDiscardGuard } from "../Shared/useDiscardGuard";
-import { useGiftSubmission } from "./useGiftSubmission";
 import { useIsOnline } from "../Shared/useIsOnline";
+import { useGiftSubmission } from "./useGiftSubmission";
 import { useRecipients } from "./useRecipients";
 
 const DEFAULT_AMOUNT = 10;

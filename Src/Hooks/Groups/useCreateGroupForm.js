@@ -1,7 +1,5 @@
-import { useFormik } from "formik";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
-import { object } from "yup";
 
 import {
   upsertCachedGroup,
@@ -11,8 +9,7 @@ import {
 import { isUnanswered } from "../../Utils/errors";
 import { groupNameSchema } from "../../Utils/validation";
 import { useAdapters } from "../Shared/useAdapters";
-
-const FORM_SCHEMA = object({ name: groupNameSchema });
+import { useTextForm } from "../Shared/useTextForm";
 
 export function useCreateGroupForm(onCreated) {
   const dispatch = useDispatch();
@@ -25,32 +22,21 @@ export function useCreateGroupForm(onCreated) {
   /** A call that got no response may have committed, and a retry must not create a second group. */
   async function findCommittedGroup(name) {
     if (!isUnanswered(error)) return undefined;
-    const { data } = await groupsQuery.refetch();
-    return data?.items.find(
+    const { items } = await groupsQuery.refetch().unwrap();
+    return items.find(
       (group) => group.name === name && !initialGroups.some(({ id }) => id === group.id),
     );
   }
 
-  const formik = useFormik({
-    initialValues: { name: "" },
-    validationSchema: FORM_SCHEMA,
-    async onSubmit(values) {
-      const { name } = FORM_SCHEMA.cast(values);
+  const form = useTextForm({
+    schema: groupNameSchema,
+    async save(name) {
       const group =
-        (await findCommittedGroup(name)) ?? (await createGroup({ name, timeZone })).data;
-      if (!group) return;
+        (await findCommittedGroup(name)) ?? (await createGroup({ name, timeZone }).unwrap());
       dispatch(upsertCachedGroup(group));
       onCreated(group);
     },
   });
 
-  return {
-    name: formik.values.name,
-    nameError: formik.submitCount > 0 ? formik.errors.name : undefined,
-    setName: formik.handleChange("name"),
-    submit: () => !formik.isSubmitting && formik.submitForm(),
-    isSubmitting: formik.isSubmitting,
-    error: formik.isSubmitting ? undefined : error,
-    timeZone,
-  };
+  return { ...form, timeZone };
 }

@@ -1,6 +1,8 @@
 import { useGetGroupsQuery } from "../../Services/groupService";
 
+const NO_GROUPS = [];
+
 /** Returns the viewer's groups from the cache, or none until they have loaded. */
 export function useGroupList() {
-  return useGetGroupsQuery().data?.items ?? [];
+  return useGetGroupsQuery().data?.items ?? NO_GROUPS;
 }

@@ -3,8 +3,8 @@ import { useEffect } from "react";
 
 import { useToast } from "../../Components/Toast/Toast";
 import { useAcceptInviteMutation } from "../../Services/inviteService";
-import { useIsOnline } from "../Shared/useIsOnline";
 import { usePendingLinkCleanup } from "../Links/usePendingLink";
+import { useIsOnline } from "../Shared/useIsOnline";
 
 const REFUSAL_STATUSES = [403, 404, 409];
 

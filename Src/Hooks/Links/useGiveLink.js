@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 
 import { useGetMembersQuery } from "../../Services/memberService";
 import { useMe } from "../Shared/useMe";
-import { usePendingLinkCleanup } from "./usePendingLink";
 import { useScreenQuery } from "../Shared/useScreenQuery";
+import { usePendingLinkCleanup } from "./usePendingLink";
 
 // 422 answers a group id that this server could not have issued.
 const UNKNOWN_GROUP_STATUSES = [404, 422];

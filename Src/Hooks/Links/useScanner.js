@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 
+import { useIsLocked } from "../Security/useIsLocked";
 import { useAdapters } from "../Shared/useAdapters";
 import { useDeviceValue } from "../Shared/useDeviceValue";
-import { useIsLocked } from "../Security/useIsLocked";
 import { useOpenLink } from "./useOpenLink";
 
-/** `status` is "loading", "requestable", "denied", "failed" or "granted". */
+/** `status` is "loading", "undetermined", "denied", "failed" or "granted". */
 export function useScanner() {
   const { camera, haptics, links } = useAdapters();
   const openLink = useOpenLink();
@@ -44,7 +44,7 @@ export function useScanner() {
   function getStatus() {
     if (hasFailed) return "failed";
     // Android allows a second request after a refusal, but the user has just answered.
-    if (permission === "requestable" && hasRequested) return "denied";
+    if (permission === "undetermined" && hasRequested) return "denied";
     return permission ?? "loading";
   }
 

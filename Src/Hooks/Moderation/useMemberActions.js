@@ -6,9 +6,9 @@ import {
 } from "../../Services/administrationService";
 import { createRemovalConfirmation, createRoleConfirmation } from "../../Utils/memberConfirmations";
 import { isGroupAdmin } from "../../Utils/permissions";
-import { useBlocking } from "./useBlocking";
 import { useConfirmation } from "../Shared/useConfirmation";
 import { useMe } from "../Shared/useMe";
+import { useBlocking } from "./useBlocking";
 
 /** `listActions(member)` gives the SettingsRow props of what the viewer may do about `member`. */
 export function useMemberActions(group) {

@@ -1,21 +1,14 @@
-import { useFormik } from "formik";
-import { object } from "yup";
-
 import { useCreateReportMutation } from "../../Services/reportService";
 import { commentSchema } from "../../Utils/validation";
-
-const REPORT_SCHEMA = object({ comment: commentSchema });
+import { useTextForm } from "../Shared/useTextForm";
 
 export function useReportForm({ groupId, targetType, targetId }) {
-  const [createReport, { error, isSuccess }] = useCreateReportMutation();
-  const form = useFormik({
-    initialValues: { comment: "" },
-    validationSchema: REPORT_SCHEMA,
-    async onSubmit(values) {
-      const comment = REPORT_SCHEMA.cast(values).comment || undefined;
-      await createReport({ groupId, targetType, targetId, comment });
-    },
-  });
+  const [createReport] = useCreateReportMutation();
 
-  return { form, error, isSent: isSuccess };
+  return useTextForm({
+    schema: commentSchema,
+    validatesWhileTyping: true,
+    save: (comment) =>
+      createReport({ groupId, targetType, targetId, comment: comment || undefined }).unwrap(),
+  });
 }

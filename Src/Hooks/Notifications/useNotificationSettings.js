@@ -1,9 +1,9 @@
-import { useGetGroupsQuery } from "../../Services/groupService";
 import {
   useGetNotificationSettingsQuery,
   useSetGroupMutedMutation,
   useUpdateNotificationSettingsMutation,
 } from "../../Services/notificationService";
+import { useGroupList } from "../Groups/useGroupList";
 import { useScreenQuery } from "../Shared/useScreenQuery";
 
 export function useNotificationSettings() {
@@ -12,7 +12,7 @@ export function useNotificationSettings() {
 
   return {
     query: useScreenQuery(useGetNotificationSettingsQuery()),
-    groups: useGetGroupsQuery().data?.items ?? [],
+    groups: useGroupList(),
     saveSetting: (name, isOn) => updateSettings({ [name]: isOn }).unwrap(),
     saveGroupMuted: (groupId, isMuted) => setGroupMuted({ groupId, isMuted }).unwrap(),
   };

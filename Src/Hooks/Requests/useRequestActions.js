@@ -1,14 +1,12 @@
 import { useState } from "react";
 
-import { useToast } from "../../Components/Toast/Toast";
-import { useGetGroupsQuery } from "../../Services/groupService";
 import { useCancelRequestMutation, useDeclineRequestMutation } from "../../Services/requestService";
 import { formatAmount } from "../../Utils/amounts";
-import { getErrorMessage } from "../../Utils/errors";
+import { useAction } from "../Shared/useAction";
 import { useConfirmation } from "../Shared/useConfirmation";
 
 export function useRequestActions() {
-  const { showToast } = useToast();
+  const [runAction] = useAction();
   const [sendDecline] = useDeclineRequestMutation();
   const [sendCancel] = useCancelRequestMutation();
   const { confirm, dialogProps } = useConfirmation();
@@ -16,10 +14,10 @@ export function useRequestActions() {
 
   async function declineRequest(request) {
     setPendingRequestIds((ids) => [...ids, request.id]);
-    const { error } = await sendDecline(request.id);
+    await runAction(() => sendDecline(request.id).unwrap(), {
+      successMessage: `You declined ${request.counterpartName}’s request`,
+    });
     setPendingRequestIds((ids) => ids.filter((id) => id !== request.id));
-    if (error) showToast(getErrorMessage(error), { tone: "error" });
-    else showToast(`You declined ${request.counterpartName}’s request`);
   }
 
   function cancelRequest({ id, amount, counterpartName }) {
@@ -36,7 +34,6 @@ export function useRequestActions() {
   }
 
   return {
-    groups: useGetGroupsQuery().data?.items ?? [],
     pendingRequestIds,
     declineRequest,
     cancelRequest,

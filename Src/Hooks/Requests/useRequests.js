@@ -1,21 +1,21 @@
 import { useMemo } from "react";
 
-import { useGetGroupsQuery } from "../../Services/groupService";
 import { useGetRequestQuery, useGetRequestsInfiniteQuery } from "../../Services/requestService";
 import { getShortName } from "../../Utils/names";
+import { useGroupList } from "../Groups/useGroupList";
 import { useMe } from "../Shared/useMe";
 import { useScreenQuery } from "../Shared/useScreenQuery";
 
 /** Returns a function that adds to a request what its card shows from the viewer's side. */
 function useRequestPresenter() {
   const me = useMe();
-  const groups = useGetGroupsQuery().data?.items;
+  const groups = useGroupList();
 
   return useMemo(
     () => (request) => {
       const isIncoming = request.toUser.id === me?.id;
       const counterpart = isIncoming ? request.fromUser : request.toUser;
-      const { sharedFirstNames } = groups?.find(({ id }) => id === request.groupId) ?? {};
+      const { sharedFirstNames } = groups.find(({ id }) => id === request.groupId) ?? {};
       const counterpartName = getShortName(counterpart, { sharedFirstNames });
       const isBlocked = me?.blockedUserIds.includes(request.fromUser.id);
       const reason = isBlocked ? `Hidden because you blocked ${counterpartName}` : request.reason;
@@ -37,7 +37,7 @@ export function useRequests(direction) {
 
   return {
     ...screenState,
-    requests,
+    data: requests,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetching) query.fetchNextPage();

@@ -9,11 +9,11 @@ import {
   getUnavailableReason,
 } from "../../Utils/biometrics";
 import { useAdapters } from "../Shared/useAdapters";
-import { useBiometricAccount } from "./useBiometricAccount";
-import { useBiometricCapability } from "./useBiometricCapability";
 import { useIsOnline } from "../Shared/useIsOnline";
 import { useMe } from "../Shared/useMe";
 import { useSettingSwitch } from "../Shared/useSettingSwitch";
+import { useBiometricAccount } from "./useBiometricAccount";
+import { useBiometricCapability } from "./useBiometricCapability";
 
 const OFFLINE_REASON = "Needs a connection";
 const WEAK_BIOMETRICS_REASON = "This phone’s unlock isn’t secure enough";

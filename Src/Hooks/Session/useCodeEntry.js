@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
-import { useToast } from "../../Components/Toast/Toast";
 import { useRequestCodeMutation, useVerifyCodeMutation } from "../../Services/authService";
 import { completeSignIn } from "../../Store/biometricSignIn";
 import { getErrorMessage } from "../../Utils/errors";
 import { codeSchema, LIMITS } from "../../Utils/validation";
+import { useAction } from "../Shared/useAction";
 import { useAdapters } from "../Shared/useAdapters";
 import { useCountdown } from "../Shared/useCountdown";
 
@@ -22,9 +22,9 @@ function extractCode(text, previousCode) {
 export function useCodeEntry({ email, challenge: initialChallenge }) {
   const dispatch = useDispatch();
   const { haptics } = useAdapters();
-  const { showToast } = useToast();
+  const [runResend, isResending] = useAction();
   const [verifyCode, verification] = useVerifyCodeMutation();
-  const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
+  const [requestCode] = useRequestCodeMutation();
   const [challenge, setChallenge] = useState(initialChallenge);
   const [resendSeconds, restartCountdown] = useCountdown(challenge.resendAfterSeconds);
   const [code, setCode] = useState("");
@@ -52,17 +52,12 @@ export function useCodeEntry({ email, challenge: initialChallenge }) {
     if (codeSchema.isValidSync(nextCode)) submitCode(nextCode);
   }
 
-  async function resendCode() {
-    const { data, error } = await requestCode({ email });
-    if (error) {
-      showToast(getErrorMessage(error), { tone: "error" });
-      return;
-    }
-    setChallenge(data);
-    restartCountdown(data.resendAfterSeconds);
+  async function replaceChallenge() {
+    const newChallenge = await requestCode({ email }).unwrap();
+    setChallenge(newChallenge);
+    restartCountdown(newChallenge.resendAfterSeconds);
     setCode("");
     verification.reset();
-    showToast("New code sent. Use the one in the latest email.");
   }
 
   return {
@@ -76,6 +71,9 @@ export function useCodeEntry({ email, challenge: initialChallenge }) {
     lifetimeMinutes: Math.round(challenge.expiresInSeconds / 60),
     resendSeconds,
     isResending,
-    resendCode,
+    resendCode: () =>
+      runResend(replaceChallenge, {
+        successMessage: "New code sent. Use the one in the latest email.",
+      }),
   };
 }

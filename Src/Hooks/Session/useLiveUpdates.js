@@ -5,10 +5,10 @@ import { openEventStream } from "../../Services/eventStream";
 import { applyLiveEvent } from "../../Services/liveEvents";
 import { selectToken, sessionEnded } from "../../Store/sessionSlice";
 import { useAdapters } from "../Shared/useAdapters";
-import { useGroupRemoval } from "./useGroupRemoval";
 import { useIsForeground } from "../Shared/useIsForeground";
 import { useIsOnline } from "../Shared/useIsOnline";
 import { useMe } from "../Shared/useMe";
+import { useGroupRemoval } from "./useGroupRemoval";
 
 /** Applies the server's events to the store while the app is online and in the foreground. */
 export function useLiveUpdates() {

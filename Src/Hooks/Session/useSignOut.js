@@ -14,6 +14,18 @@ export function useSignOut() {
   };
 }
 
+/** Returns the `useConfirmation` options that sign this phone out. */
+export function useSignOutConfirmation() {
+  return {
+    icon: "logout",
+    title: "Sign out?",
+    message:
+      "Your groups and balances stay in your account. This phone stops getting your notifications.",
+    confirmLabel: "Sign out",
+    perform: useSignOut().signOut,
+  };
+}
+
 export function useSessionEndReason() {
   return useSelector(selectSessionEndReason);
 }

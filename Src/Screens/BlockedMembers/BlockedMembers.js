@@ -7,9 +7,9 @@ import MemberRow from "../../Components/MemberRow/MemberRow";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
+import { useBlockedMembers } from "../../Hooks/Groups/useGroupQueries";
 import { useBlocking } from "../../Hooks/Moderation/useBlocking";
 import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
-import { useBlockedMembers } from "../../Hooks/Groups/useGroupQueries";
 
 export default function BlockedMembers({ navigation }) {
   const query = useBlockedMembers();

@@ -1,48 +1,36 @@
 import { View } from "react-native";
 
 import AppText from "../../Components/AppText/AppText";
-import Button from "../../Components/Button/Button";
 import Chip from "../../Components/Chip/Chip";
 import Header from "../../Components/Header/Header";
 import IconDisc from "../../Components/IconDisc/IconDisc";
-import Notice from "../../Components/Notice/Notice";
 import RowGroup from "../../Components/RowGroup/RowGroup";
+import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import TextField from "../../Components/TextField/TextField";
 import { useCreateGroupForm } from "../../Hooks/Groups/useCreateGroupForm";
-import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
-import { getErrorMessage, isUnanswered } from "../../Utils/errors";
 import { formatLengthCounter } from "../../Utils/text";
+import { formatTimeZoneName } from "../../Utils/timeZones";
 import { LIMITS } from "../../Utils/validation";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import useStyles from "./CreateGroupStyles";
 
 const SUGGESTED_NAMES = ["Our team", "The flat", "Family"];
 
 export default function CreateGroup({ navigation }) {
   const styles = useStyles();
-  const isOnline = useIsOnline();
+
   const form = useCreateGroupForm((group) =>
     navigation.replace("GroupFeed", { groupId: group.id }),
   );
-  const city = form.timeZone.split("/").at(-1).replaceAll("_", " ");
+  const city = formatTimeZoneName(form.timeZone);
 
   const footer = (
     <>
-      {form.error && (
-        <Notice
-          message={getErrorMessage(form.error)}
-          actionLabel={isUnanswered(form.error) && "Retry"}
-          onAction={form.submit}
-        />
-      )}
-      <Button
-        label={isOnline ? "Create group" : "Needs a connection"}
-        disabled={!isOnline}
-        loading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SaveErrorNotice error={form.error} onRetry={form.submit} />
+      <OnlineButton label="Create group" loading={form.isSubmitting} onPress={form.submit} />
     </>
   );
 
@@ -55,18 +43,18 @@ export default function CreateGroup({ navigation }) {
         label="Group name"
         icon="account-group-outline"
         placeholder="Your team, flat or club"
-        value={form.name}
-        onChangeText={form.setName}
+        value={form.text}
+        onChangeText={form.changeText}
         onSubmitEditing={form.submit}
-        error={form.nameError}
-        counter={formatLengthCounter(form.name, LIMITS.groupName.max)}
+        error={form.validationMessage}
+        counter={formatLengthCounter(form.text, LIMITS.groupName.max)}
         autoFocus
         autoCapitalize="words"
         enterKeyHint="done"
       />
       <View style={styles.suggestions}>
         {SUGGESTED_NAMES.map((name) => (
-          <Chip key={name} label={name} onPress={() => form.setName(name)} />
+          <Chip key={name} label={name} onPress={() => form.changeText(name)} />
         ))}
       </View>
       <SectionTitle title="How it works" />

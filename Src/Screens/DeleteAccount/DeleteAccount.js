@@ -1,7 +1,6 @@
 import { View } from "react-native";
 
 import AppText from "../../Components/AppText/AppText";
-import Button from "../../Components/Button/Button";
 import Dialog from "../../Components/Dialog/Dialog";
 import Header from "../../Components/Header/Header";
 import IconDisc from "../../Components/IconDisc/IconDisc";
@@ -9,10 +8,10 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
-import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
-import { useMe } from "../../Hooks/Shared/useMe";
 import { useSignOut } from "../../Hooks/Session/useSignOut";
+import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
+import { useMe } from "../../Hooks/Shared/useMe";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import useStyles from "./DeleteAccountStyles";
 
 const ERASED_ITEMS = [
@@ -51,7 +50,7 @@ function ItemList({ title, items }) {
 export default function DeleteAccount({ navigation }) {
   const styles = useStyles();
   const { email } = useMe();
-  const isOnline = useIsOnline();
+
   const { deleteAccount } = useSignOut();
   const { confirm, dialogProps } = useConfirmation();
 
@@ -71,12 +70,7 @@ export default function DeleteAccount({ navigation }) {
     <Screen
       header={<Header title="Delete account" subtitle={email} onBack={navigation.goBack} />}
       footer={
-        <Button
-          variant="destructive"
-          label={isOnline ? "Delete my account" : "Needs a connection"}
-          disabled={!isOnline}
-          onPress={handleDelete}
-        />
+        <OnlineButton variant="destructive" label="Delete my account" onPress={handleDelete} />
       }
     >
       <View style={styles.warning}>

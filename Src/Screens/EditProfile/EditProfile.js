@@ -7,18 +7,18 @@ import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useToast } from "../../Components/Toast/Toast";
-import { useDiscardGuard } from "../../Hooks/Shared/useDiscardGuard";
 import { useDisplayNameForm } from "../../Hooks/Account/useDisplayNameForm";
-import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import { useDiscardGuard } from "../../Hooks/Shared/useDiscardGuard";
 import { useMe } from "../../Hooks/Shared/useMe";
 import DisplayNameField from "../Shared/DisplayNameField/DisplayNameField";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import useStyles from "./EditProfileStyles";
 import PhotoEditor from "./PhotoEditor";
 
 export default function EditProfile({ navigation }) {
   const styles = useStyles();
   const me = useMe();
-  const isOnline = useIsOnline();
+
   const { showToast } = useToast();
   const form = useDisplayNameForm();
   const discardDialogProps = useDiscardGuard(form.hasUnsavedChange);
@@ -34,19 +34,14 @@ export default function EditProfile({ navigation }) {
       header={<Header title="Edit profile" onBack={navigation.goBack} />}
       footer={
         form.hasUnsavedChange ? (
-          <Button
-            label={isOnline ? "Save name" : "Needs a connection"}
-            disabled={!isOnline}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <OnlineButton label="Save name" loading={form.isSubmitting} onPress={form.submit} />
         ) : (
           <Button label="Done" onPress={() => navigation.goBack()} />
         )
       }
       contentStyle={styles.content}
     >
-      <PhotoEditor me={me} isOnline={isOnline} />
+      <PhotoEditor me={me} />
       <DisplayNameField form={form} hint="Shown in all your groups, on past thanks too." />
       <RowGroup>
         <SettingsRow

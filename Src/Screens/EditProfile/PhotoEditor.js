@@ -5,24 +5,26 @@ import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
 import Notice from "../../Components/Notice/Notice";
 import { useProfilePhoto } from "../../Hooks/Account/useProfilePhoto";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import useStyles from "./EditProfileStyles";
 
-export default function PhotoEditor({ me, isOnline }) {
+export default function PhotoEditor({ me }) {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const { isUploading, isRemoving, failure, choosePhoto, removePhoto } = useProfilePhoto();
-  const chooseLabel = me.photoUrl ? "Change photo" : "Add a photo";
 
   return (
     <Card style={styles.photoCard}>
       <Avatar person={me} size={104} style={styles.avatar} />
       <View style={styles.photoActions}>
-        <Button
+        <OnlineButton
           variant="outline"
           size="medium"
           icon="image-outline"
-          label={isOnline ? chooseLabel : "Needs a connection"}
+          label={me.photoUrl ? "Change photo" : "Add a photo"}
           loading={isUploading}
-          disabled={!isOnline || isRemoving}
+          disabled={isRemoving}
           onPress={choosePhoto}
         />
         {me.photoUrl && (

@@ -13,15 +13,16 @@ import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
 import SpringPressable from "../../Components/SpringPressable/SpringPressable";
 import Ticket, { TicketRow } from "../../Components/Ticket/Ticket";
-import { useAdapters } from "../../Hooks/Shared/useAdapters";
 import { useCopyReference } from "../../Hooks/Feed/useCopyReference";
 import { useGiftCardProps } from "../../Hooks/Feed/useGiftCardProps";
 import { useGiftDetails } from "../../Hooks/Feed/useGiftDetails";
 import { useGroup } from "../../Hooks/Groups/useGroup";
+import { useAdapters } from "../../Hooks/Shared/useAdapters";
 import { formatAmount } from "../../Utils/amounts";
 import { formatDateTime } from "../../Utils/dates";
 import { canAddGift, formatShareText } from "../../Utils/gifts";
 import { getFirstName } from "../../Utils/names";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import useStyles from "./GiftDetailsStyles";
 import Reactors from "./Reactors";
 
@@ -62,15 +63,10 @@ function LoadedGift({ query, navigation }) {
     />
   );
   const addButton = (
-    <Button
+    <OnlineButton
       variant="gold"
       icon="gift-outline"
-      label={
-        query.isOffline
-          ? "Needs a connection"
-          : `Add yours for ${getFirstName(gift.toUser.displayName)}`
-      }
-      disabled={query.isOffline}
+      label={`Add yours for ${getFirstName(gift.toUser.displayName)}`}
       onPress={() => onAddYours(gift)}
     />
   );

@@ -6,10 +6,10 @@ import Avatar from "../../Components/Avatar/Avatar";
 import Icon from "../../Components/Icon/Icon";
 import IconButton from "../../Components/IconButton/IconButton";
 import Notice from "../../Components/Notice/Notice";
+import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 import Skeleton from "../../Components/Skeleton/Skeleton";
 import SpringPressable from "../../Components/SpringPressable/SpringPressable";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
-import { getErrorMessage } from "../../Utils/errors";
 import { getShortName } from "../../Utils/names";
 import useStyles, { AVATAR_SIZE } from "./GiveStyles";
 import RecipientSheet from "./RecipientSheet";
@@ -73,23 +73,9 @@ function PickerNotice({ picker: { query, members, hasSelectionLeft } }) {
   const style = styles.pickerNotice;
 
   if (query.data === undefined) {
-    if (query.isOffline)
-      return (
-        <Notice
-          tone="info"
-          icon="cloud-off-outline"
-          message="Members will load when you’re back online."
-          style={style}
-        />
-      );
-    return query.error ? (
-      <Notice
-        message={getErrorMessage(query.error)}
-        actionLabel="Retry"
-        onAction={() => query.retry()}
-        style={style}
-      />
-    ) : null;
+    return (
+      <SectionPlaceholder query={query} subject="The members" skeleton={null} noticeStyle={style} />
+    );
   }
   if (hasSelectionLeft)
     return (

@@ -1,14 +1,12 @@
 import Animated, { FadeInUp } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Button from "../../Components/Button/Button";
-import { useTheme } from "../../Theme/theme";
+import { useBottomPadding } from "../../Theme/useBottomPadding";
 import useStyles from "./GroupFeedStyles";
 
 export function GiveButton({ isOffline, onPress }) {
   const styles = useStyles();
-  const { spacing } = useTheme();
-  const insets = useSafeAreaInsets();
+  const bottom = useBottomPadding();
 
   return (
     <Button
@@ -17,11 +15,7 @@ export function GiveButton({ isOffline, onPress }) {
       icon={isOffline ? "gift-off-outline" : "gift-outline"}
       disabled={isOffline}
       onPress={onPress}
-      style={[
-        styles.giveButton,
-        isOffline && styles.offlineGiveButton,
-        { bottom: Math.max(insets.bottom + spacing.xs, spacing.lg) },
-      ]}
+      style={[styles.giveButton, isOffline && styles.offlineGiveButton, { bottom }]}
     />
   );
 }

@@ -1,26 +1,22 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import FeedFooter from "../../Components/FeedFooter/FeedFooter";
 import GiftCard from "../../Components/GiftCard/GiftCard";
-import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
+import VirtualList from "../../Components/VirtualList/VirtualList";
 import { useGroupFeed } from "../../Hooks/Feed/useGroupFeed";
 import { withGroup } from "../Shared/withGroup";
 import FeedEmptyState from "./FeedEmptyState";
 import FeedFilters from "./FeedFilters";
-import FeedFooter from "../../Components/FeedFooter/FeedFooter";
 import FeedHeader, { ESTIMATED_BALANCES_HEIGHT } from "./FeedHeader";
 import FeedHighlights from "./FeedHighlights";
 import { GiveButton, NewThanksPill } from "./FloatingButtons";
 import useStyles, { GIVE_BUTTON_CLEARANCE, HEADER_OVERLAP } from "./GroupFeedStyles";
 import SlideIn from "./SlideIn";
-
-// `useFeedPosition` keeps the rows in position instead.
-const POSITION_OPTIONS = { disabled: true };
 
 const getGiftId = (gift) => gift.id;
 
@@ -38,11 +34,6 @@ function Feed({ group, initialSearchText, navigation }) {
   const openScreen = (routeName) => navigation.navigate(routeName, { groupId: group.id });
 
   const hasFilters = feed.isFiltered || filters.searchInput !== null;
-  const firstPageQuery = {
-    ...feed,
-    data: feed.hasData ? feed.gifts : undefined,
-    error: feed.isNextPageError ? undefined : feed.error,
-  };
 
   const listHeader = (
     <View style={[styles.listHeader, { paddingTop: topInset }]}>
@@ -59,7 +50,7 @@ function Feed({ group, initialSearchText, navigation }) {
       <View style={styles.status}>
         {/* The gap after this view adds a top margin only when a state is shown. */}
         <View />
-        <QueryContent query={firstPageQuery} skeleton={<SkeletonList />}>
+        <QueryContent query={feed} skeleton={<SkeletonList />}>
           {(gifts) =>
             gifts.length === 0 && (
               <FeedEmptyState group={group} filters={filters} onGive={() => openScreen("Give")} />
@@ -90,7 +81,7 @@ function Feed({ group, initialSearchText, navigation }) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="feed-list"
         data={visibleGifts}
@@ -101,16 +92,11 @@ function Feed({ group, initialSearchText, navigation }) {
         onEndReached={feed.loadMore}
         onEndReachedThreshold={1.5}
         onScroll={handleScroll}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        refreshControl={
-          <PullToRefresh
-            refreshing={feed.isRefreshing}
-            onRefresh={refresh}
-            progressViewOffset={topInset}
-          />
-        }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+
+        refreshing={feed.isRefreshing}
+        onRefresh={refresh}
+        progressViewOffset={topInset}
+
         contentContainerStyle={[
           styles.list,
           { paddingBottom: insets.bottom + GIVE_BUTTON_CLEARANCE },

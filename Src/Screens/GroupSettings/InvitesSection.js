@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import RowGroup from "../../Components/RowGroup/RowGroup";
+import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import InviteRow from "./InviteRow";
-import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 
 const INITIAL_ROW_COUNT = 4;
 const ADDED_ROW_COUNT = 20;

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 
 import AppText from "../../Components/AppText/AppText";
 import RowGroup from "../../Components/RowGroup/RowGroup";
+import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { canInvite } from "../../Utils/permissions";
 import { useMemberRows } from "../Shared/MemberActions/useMemberRows";
-import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlaceholder";
 
 const MAX_PREVIEW_COUNT = 3;
 

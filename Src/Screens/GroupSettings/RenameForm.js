@@ -1,12 +1,10 @@
-import Button from "../../Components/Button/Button";
 import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import TextField from "../../Components/TextField/TextField";
 import { useGroupNameForm } from "../../Hooks/Groups/useGroupNameForm";
-import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 
 export default function RenameForm({ group, onSaved }) {
   const form = useGroupNameForm(group, onSaved);
-  const isOnline = useIsOnline();
 
   return (
     <>
@@ -14,18 +12,13 @@ export default function RenameForm({ group, onSaved }) {
         label="Group name"
         autoCapitalize="words"
         enterKeyHint="done"
-        value={form.values.name}
-        onChangeText={form.handleChange("name")}
-        onSubmitEditing={form.submitForm}
-        error={form.touched.name && form.errors.name}
+        value={form.text}
+        onChangeText={form.changeText}
+        onSubmitEditing={form.submit}
+        error={form.validationMessage}
       />
-      <SaveErrorNotice error={form.status} onRetry={form.submitForm} />
-      <Button
-        label={isOnline ? "Save name" : "Needs a connection"}
-        disabled={!isOnline}
-        loading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SaveErrorNotice error={form.error} onRetry={form.submit} />
+      <OnlineButton label="Save name" loading={form.isSubmitting} onPress={form.submit} />
     </>
   );
 }

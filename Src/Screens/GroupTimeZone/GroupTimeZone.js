@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,14 +9,13 @@ import Header from "../../Components/Header/Header";
 import Screen from "../../Components/Screen/Screen";
 import SearchField from "../../Components/SearchField/SearchField";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
+import VirtualList from "../../Components/VirtualList/VirtualList";
+import { useGroupUpdate } from "../../Hooks/Groups/useGroupSettings";
 import { useAdapters } from "../../Hooks/Shared/useAdapters";
 import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
-import { useGroupUpdate } from "../../Hooks/Groups/useGroupSettings";
 import { searchTimeZones } from "../../Utils/timeZones";
 import { withGroup } from "../Shared/withGroup";
 import useStyles from "./GroupTimeZoneStyles";
-
-const POSITION_OPTIONS = { disabled: true };
 
 function GroupTimeZone({ navigation, group }) {
   const styles = useStyles();
@@ -69,7 +67,7 @@ function GroupTimeZone({ navigation, group }) {
         onChangeText={setSearchText}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={options}
         keyExtractor={({ timeZone }) => timeZone}
         renderItem={renderOption}
@@ -82,9 +80,6 @@ function GroupTimeZone({ navigation, group }) {
             message="Try your country, or the nearest large city."
           />
         }
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom }}
       />
       <Dialog {...dialogProps} />

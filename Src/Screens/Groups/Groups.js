@@ -1,6 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
-import { View } from "react-native";
-
 import Button from "../../Components/Button/Button";
 import Coin from "../../Components/Coin/Coin";
 import EmptyState from "../../Components/EmptyState/EmptyState";
@@ -8,10 +5,10 @@ import GroupCard from "../../Components/GroupCard/GroupCard";
 import Header from "../../Components/Header/Header";
 import IconButton from "../../Components/IconButton/IconButton";
 import Notice from "../../Components/Notice/Notice";
-import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import Screen from "../../Components/Screen/Screen";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
+import VirtualList from "../../Components/VirtualList/VirtualList";
 import { usePendingSubmission } from "../../Hooks/Give/useGiftSubmission";
 import { useGroupsTab } from "../../Hooks/Groups/useGroupsTab";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
@@ -19,8 +16,6 @@ import { useMe } from "../../Hooks/Shared/useMe";
 import { useIsNarrow } from "../../Theme/useIsNarrow";
 import { getFirstName } from "../../Utils/names";
 import useStyles from "./GroupsStyles";
-
-const POSITION_OPTIONS = { disabled: true };
 
 export default function Groups({ navigation }) {
   const styles = useStyles();
@@ -83,30 +78,29 @@ export default function Groups({ navigation }) {
       onOpen={() => navigation.navigate("GroupFeed", { groupId: group.id })}
       onGive={() => navigation.navigate("Give", { groupId: group.id })}
       onInvite={() => openInviteSheet(group.id)}
-      style={styles.card}
+      style={styles.listItem}
     />
   );
 
   return (
     <Screen header={header} scroll={false}>
-      <FlashList
+      <VirtualList
         data={groups}
         keyExtractor={(group) => group.id}
         renderItem={renderGroup}
         ListHeaderComponent={
-          <View style={styles.notices}>
-            {/* The gap after this view adds a top margin only when a notice is shown. */}
-            <View />
-            <QueryContent query={query} />
+          <>
+            <QueryContent query={query} noticeStyle={styles.listItem} />
             {groups.some(({ id }) => id === pendingSubmission?.groupId) && (
               <Notice
                 tone="gold"
                 message="Your last gift isn’t confirmed yet."
                 actionLabel="Check"
                 onAction={() => navigation.navigate("Give", { groupId: pendingSubmission.groupId })}
+                style={styles.listItem}
               />
             )}
-          </View>
+          </>
         }
         ListFooterComponent={
           <Button
@@ -117,8 +111,8 @@ export default function Groups({ navigation }) {
             style={styles.footer}
           />
         }
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        refreshControl={<PullToRefresh refreshing={query.isRefreshing} onRefresh={query.refresh} />}
+        refreshing={query.isRefreshing}
+        onRefresh={query.refresh}
         contentContainerStyle={styles.list}
       />
     </Screen>

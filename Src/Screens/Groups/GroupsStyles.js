@@ -2,7 +2,6 @@ import { createThemedStyles } from "../../Theme/theme";
 
 export default createThemedStyles(({ spacing }) => ({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  notices: { gap: spacing.lg },
-  card: { marginTop: spacing.lg },
+  listItem: { marginTop: spacing.lg },
   footer: { marginTop: spacing.md },
 }));

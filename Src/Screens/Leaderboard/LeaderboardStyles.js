@@ -31,24 +31,7 @@ export default createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   },
   topStep: { backgroundColor: colors.navyBorder },
 
-  // A virtualized list has no container around its rows, so each cell draws its part of the card.
-  cell: {
-    paddingHorizontal: spacing.md,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  cell: { paddingHorizontal: spacing.md },
   pinnedRow: {
     position: "absolute",
     left: 0,
@@ -74,6 +57,6 @@ export default createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   rowTexts: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   rowName: { flexShrink: 1 },
   rowAmount: { marginStart: "auto" },
-  status: { marginBottom: spacing.md },
+  notice: { marginBottom: spacing.md },
   note: { marginTop: spacing.lg },
 }));

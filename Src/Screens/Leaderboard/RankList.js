@@ -1,18 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AppText from "../../Components/AppText/AppText";
-import Divider from "../../Components/Divider/Divider";
-import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
+import CardSegment from "../../Components/CardSegment/CardSegment";
 import QueryContent from "../../Components/QueryContent/QueryContent";
+import VirtualList from "../../Components/VirtualList/VirtualList";
 import { useTheme } from "../../Theme/theme";
 import useStyles from "./LeaderboardStyles";
 import RankRow from "./RankRow";
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90, minimumViewTime: 0 };
-const POSITION_OPTIONS = { disabled: true };
 const PINNED_ROW_CLEARANCE = 80;
 
 /** The ranks below the podium. The viewer's row is pinned to the bottom while it is out of view. */
@@ -28,26 +26,18 @@ export default function RankList({ query, entries, topAmount, note, onPressEntry
   }, []);
 
   const renderEntry = ({ item, index }) => (
-    <View
-      style={[
-        styles.cell,
-        index === 0 && styles.firstCell,
-        index === entries.length - 1 && styles.lastCell,
-      ]}
-    >
-      {index > 0 && <Divider />}
+    <CardSegment isFirst={index === 0} isLast={index === entries.length - 1} style={styles.cell}>
       <RankRow entry={item} topAmount={topAmount} onPress={onPressEntry} />
-    </View>
+    </CardSegment>
   );
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={({ userId }) => userId}
         renderItem={renderEntry}
-        ListHeaderComponent={<QueryContent query={query} />}
-        ListHeaderComponentStyle={(query.isOffline || query.error) && styles.status}
+        ListHeaderComponent={<QueryContent query={query} noticeStyle={styles.notice} />}
         ListFooterComponent={
           <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
             {note}
@@ -55,8 +45,8 @@ export default function RankList({ query, entries, topAmount, note, onPressEntry
         }
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        refreshControl={<PullToRefresh refreshing={query.isRefreshing} onRefresh={query.refresh} />}
+        refreshing={query.isRefreshing}
+        onRefresh={query.refresh}
         contentContainerStyle={{
           padding: spacing.lg,
           paddingBottom: bottomInset + PINNED_ROW_CLEARANCE,

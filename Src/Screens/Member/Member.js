@@ -10,8 +10,8 @@ import SkeletonList from "../../Components/SkeletonList/SkeletonList";
 import { useMemberProfile } from "../../Hooks/Groups/useGroupQueries";
 import { useMe } from "../../Hooks/Shared/useMe";
 import { getShortName, isDeletedAccount } from "../../Utils/names";
-import { withGroup } from "../Shared/withGroup";
 import MemberActionsSheet from "../Shared/MemberActions/MemberActionsSheet";
+import { withGroup } from "../Shared/withGroup";
 import MemberGifts from "./MemberGifts";
 import useStyles from "./MemberStyles";
 

@@ -1,17 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import EmptyState from "../../Components/EmptyState/EmptyState";
+import FeedFooter from "../../Components/FeedFooter/FeedFooter";
 import GiftCard from "../../Components/GiftCard/GiftCard";
-import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
 import QueryContent from "../../Components/QueryContent/QueryContent";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
+import VirtualList from "../../Components/VirtualList/VirtualList";
 import { useFeed } from "../../Hooks/Feed/useFeed";
 import { useGiftCardProps } from "../../Hooks/Feed/useGiftCardProps";
-import FeedFooter from "../../Components/FeedFooter/FeedFooter";
 import useStyles from "./MemberStyles";
 import MemberSummary from "./MemberSummary";
 
@@ -19,8 +18,6 @@ const DIRECTION_OPTIONS = [
   { value: "given", label: "Thanks given" },
   { value: "received", label: "Thanks received" },
 ];
-
-const POSITION_OPTIONS = { disabled: true };
 
 /** The member's summary, scrolling with the thanks that they gave or received. */
 export default function MemberGifts({ group, profileQuery }) {
@@ -48,7 +45,7 @@ export default function MemberGifts({ group, profileQuery }) {
     </View>
   );
 
-  const emptyContent = feed.hasData ? (
+  const emptyContent = feed.data ? (
     <EmptyState
       compact
       icon="gift-outline"
@@ -60,7 +57,7 @@ export default function MemberGifts({ group, profileQuery }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={feed.gifts}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <GiftCard gift={item} {...cardProps} style={styles.giftCard} />}
@@ -72,10 +69,8 @@ export default function MemberGifts({ group, profileQuery }) {
         </View>
       }
       onEndReached={feed.loadMore}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      refreshControl={
-        <PullToRefresh refreshing={profileQuery.isRefreshing} onRefresh={handleRefresh} />
-      }
+      refreshing={profileQuery.isRefreshing}
+      onRefresh={handleRefresh}
       contentContainerStyle={styles.list}
     />
   );

@@ -3,9 +3,9 @@ import IconButton from "../../Components/IconButton/IconButton";
 import { useGroupMembers } from "../../Hooks/Groups/useGroupQueries";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { canInvite } from "../../Utils/permissions";
-import { withGroup } from "../Shared/withGroup";
 import { useMemberRows } from "../Shared/MemberActions/useMemberRows";
 import MemberListScreen from "../Shared/MemberListScreen/MemberListScreen";
+import { withGroup } from "../Shared/withGroup";
 
 function Members({ navigation, group }) {
   const query = useGroupMembers(group.id);

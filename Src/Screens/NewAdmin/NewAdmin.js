@@ -4,8 +4,8 @@ import MemberRow from "../../Components/MemberRow/MemberRow";
 import { useGroupExit } from "../../Hooks/Groups/useGroupExit";
 import { useGroupMembers } from "../../Hooks/Groups/useGroupQueries";
 import { useMe } from "../../Hooks/Shared/useMe";
-import { withGroup } from "../Shared/withGroup";
 import MemberListScreen from "../Shared/MemberListScreen/MemberListScreen";
+import { withGroup } from "../Shared/withGroup";
 
 /** Where the last admin names a successor on the way out of the group. */
 function NewAdmin({ navigation, group }) {

@@ -1,5 +1,4 @@
 import AppText from "../../Components/AppText/AppText";
-import Button from "../../Components/Button/Button";
 import Dialog from "../../Components/Dialog/Dialog";
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import Header from "../../Components/Header/Header";
@@ -7,21 +6,20 @@ import Notice from "../../Components/Notice/Notice";
 import SaveErrorNotice from "../../Components/SaveErrorNotice/SaveErrorNotice";
 import Screen from "../../Components/Screen/Screen";
 import TextField from "../../Components/TextField/TextField";
-import { useDiscardGuard } from "../../Hooks/Shared/useDiscardGuard";
-import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
 import { useReportForm } from "../../Hooks/Moderation/useReportForm";
+import { useDiscardGuard } from "../../Hooks/Shared/useDiscardGuard";
 import { formatLengthCounter } from "../../Utils/text";
 import { LIMITS } from "../../Utils/validation";
+import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import { withGroup } from "../Shared/withGroup";
 
 function Report({ navigation, route, group }) {
-  const isOnline = useIsOnline();
-  const { form, error, isSent } = useReportForm(route.params);
-  const discardDialogProps = useDiscardGuard(form.values.comment.trim() !== "" && !isSent);
+  const form = useReportForm(route.params);
+  const discardDialogProps = useDiscardGuard(form.text.trim() !== "" && !form.isSaved);
   const title = `Report this ${route.params.targetType}`;
   const header = <Header title={title} subtitle={group.name} onClose={navigation.goBack} />;
 
-  if (isSent) {
+  if (form.isSaved) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -37,13 +35,8 @@ function Report({ navigation, route, group }) {
 
   const footer = (
     <>
-      <SaveErrorNotice error={error} onRetry={form.submitForm} />
-      <Button
-        label={isOnline ? "Send report" : "Needs a connection"}
-        disabled={!isOnline}
-        loading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SaveErrorNotice error={form.error} onRetry={form.submit} />
+      <OnlineButton label="Send report" loading={form.isSubmitting} onPress={form.submit} />
     </>
   );
 
@@ -60,10 +53,10 @@ function Report({ navigation, route, group }) {
         optional
         multiline
         placeholder="A sentence or two helps the admins"
-        counter={formatLengthCounter(form.values.comment, LIMITS.comment.max)}
-        value={form.values.comment}
-        onChangeText={form.handleChange("comment")}
-        error={form.errors.comment}
+        counter={formatLengthCounter(form.text, LIMITS.comment.max)}
+        value={form.text}
+        onChangeText={form.changeText}
+        error={form.validationMessage}
       />
       <Notice
         tone="info"

@@ -1,16 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
-
-import Notice from "../../Components/Notice/Notice";
-import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
+import QueryContent from "../../Components/QueryContent/QueryContent";
 import RequestCard from "../../Components/RequestCard/RequestCard";
 import RequestRow from "../../Components/RequestRow/RequestRow";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { getErrorMessage } from "../../Utils/errors";
+import VirtualList from "../../Components/VirtualList/VirtualList";
 import useStyles from "./RequestsStyles";
-
-// A new request belongs at the top, in view.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function createListItems(requests) {
   const openRequests = requests.filter(({ state }) => state === "open");
@@ -30,7 +24,7 @@ function createListItems(requests) {
 
 export default function RequestList({ inbox, getActionProps, onSelect }) {
   const styles = useStyles();
-  const { error, isLoadingMore, isOffline, isRefreshing, loadMore, refresh, requests } = inbox;
+  const { data: requests, isLoadingMore, isRefreshing, loadMore, refresh } = inbox;
 
   function renderItem({ item: { type, request, isFirst, isLast } }) {
     if (type === "heading") return <SectionTitle title="Earlier" style={styles.sectionTitle} />;
@@ -48,28 +42,19 @@ export default function RequestList({ inbox, getActionProps, onSelect }) {
   }
 
   return (
-    <>
-      {error && !isOffline && (
-        <Notice
-          message={getErrorMessage(error)}
-          actionLabel="Retry"
-          onAction={refresh}
-          style={styles.notice}
-        />
-      )}
-      <FlashList
-        testID="request-list"
-        data={createListItems(requests)}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        renderItem={renderItem}
-        onEndReached={loadMore}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
-        ListFooterComponent={isLoadingMore ? <SkeletonList count={1} variant="row" /> : null}
-        ListFooterComponentStyle={styles.listFooter}
-        contentContainerStyle={styles.listContent}
-      />
-    </>
+    <VirtualList
+      testID="request-list"
+      data={createListItems(requests)}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      onEndReached={loadMore}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      ListHeaderComponent={<QueryContent query={inbox} noticeStyle={styles.listItem} />}
+      ListFooterComponent={isLoadingMore ? <SkeletonList count={1} variant="row" /> : null}
+      ListFooterComponentStyle={styles.listFooter}
+      contentContainerStyle={styles.listContent}
+    />
   );
 }

@@ -1,13 +1,12 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import Dialog from "../../Components/Dialog/Dialog";
 import GroupPickerSheet from "../../Components/GroupPickerSheet/GroupPickerSheet";
 import Header from "../../Components/Header/Header";
 import IconButton from "../../Components/IconButton/IconButton";
-import OfflineBanner from "../../Components/OfflineBanner/OfflineBanner";
 import Screen from "../../Components/Screen/Screen";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
+import { useGroupList } from "../../Hooks/Groups/useGroupList";
 import { useOpenRequestCount } from "../../Hooks/Requests/useOpenRequestCount";
 import { useRequestActions } from "../../Hooks/Requests/useRequestActions";
 import { useRequests } from "../../Hooks/Requests/useRequests";
@@ -27,8 +26,8 @@ export default function Requests({ navigation, route }) {
   const { direction = "incoming", requestId } = route.params ?? {};
   const inbox = useRequests(direction);
   const openCount = useOpenRequestCount();
-  const { cancelRequest, declineRequest, dialogProps, groups, pendingRequestIds } =
-    useRequestActions();
+  const groups = useGroupList();
+  const { cancelRequest, declineRequest, dialogProps, pendingRequestIds } = useRequestActions();
   const [isGroupPickerVisible, setIsGroupPickerVisible] = useState(false);
 
   const closeDetails = () => navigation.setParams({ requestId: undefined });
@@ -76,16 +75,14 @@ export default function Requests({ navigation, route }) {
         />
       }
     >
-      <View style={styles.toolbar}>
-        <SegmentedControl
-          label="Which requests"
-          options={DIRECTION_OPTIONS}
-          value={direction}
-          onChange={(value) => navigation.setParams({ direction: value })}
-        />
-        {inbox.isOffline && <OfflineBanner savedAt={inbox.cachedAt} />}
-      </View>
-      {inbox.requests?.length > 0 ? (
+      <SegmentedControl
+        label="Which requests"
+        options={DIRECTION_OPTIONS}
+        value={direction}
+        onChange={(value) => navigation.setParams({ direction: value })}
+        style={styles.directions}
+      />
+      {inbox.data?.length > 0 ? (
         <RequestList
           key={direction}
           inbox={inbox}
@@ -103,7 +100,7 @@ export default function Requests({ navigation, route }) {
       )}
       <RequestSheet
         requestId={requestId}
-        requests={inbox.requests}
+        requests={inbox.data}
         getActionProps={getActionProps}
         onOpenScreen={openScreen}
         onClose={closeDetails}

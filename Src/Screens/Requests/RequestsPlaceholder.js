@@ -1,8 +1,8 @@
 import { ScrollView } from "react-native";
 
 import EmptyState from "../../Components/EmptyState/EmptyState";
-import ErrorState from "../../Components/ErrorState/ErrorState";
 import PullToRefresh from "../../Components/PullToRefresh/PullToRefresh";
+import QueryContent from "../../Components/QueryContent/QueryContent";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
 import useStyles from "./RequestsStyles";
 
@@ -19,23 +19,16 @@ const EMPTY_CONTENT = {
   },
 };
 
-function PlaceholderContent({ inbox, direction, hasGroups, onNewRequest, onOpenGroups }) {
-  if (inbox.isLoading) return <SkeletonList />;
-  if (!inbox.requests) return <ErrorState error={inbox.error} onRetry={inbox.retry} />;
-
-  return (
-    <EmptyState
-      {...EMPTY_CONTENT[direction]}
-      actionLabel={hasGroups ? "Make a request" : "Start with a group"}
-      onAction={hasGroups ? onNewRequest : onOpenGroups}
-    />
-  );
-}
-
 /** The loading, error and empty states of a list with no request to show. */
-export default function RequestsPlaceholder(props) {
+export default function RequestsPlaceholder({
+  inbox,
+  direction,
+  hasGroups,
+  onNewRequest,
+  onOpenGroups,
+}) {
   const styles = useStyles();
-  const { isRefreshing, refresh } = props.inbox;
+  const { isRefreshing, refresh } = inbox;
 
   return (
     <ScrollView
@@ -43,7 +36,15 @@ export default function RequestsPlaceholder(props) {
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       contentContainerStyle={styles.placeholderContent}
     >
-      <PlaceholderContent {...props} />
+      <QueryContent query={inbox} skeleton={<SkeletonList />}>
+        {() => (
+          <EmptyState
+            {...EMPTY_CONTENT[direction]}
+            actionLabel={hasGroups ? "Make a request" : "Start with a group"}
+            onAction={hasGroups ? onNewRequest : onOpenGroups}
+          />
+        )}
+      </QueryContent>
     </ScrollView>
   );
 }

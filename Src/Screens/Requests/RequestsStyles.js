@@ -1,8 +1,7 @@
 import { createThemedStyles } from "../../Theme/theme";
 
 export default createThemedStyles(({ spacing }) => ({
-  toolbar: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
-  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  directions: { margin: spacing.lg, marginBottom: spacing.md },
   listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   listItem: { marginBottom: spacing.md },
   listFooter: { paddingTop: spacing.md },

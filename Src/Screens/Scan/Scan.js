@@ -11,7 +11,7 @@ export default function Scan({ navigation }) {
   if (scanner.status === "granted") return <Viewfinder header={header} scanner={scanner} />;
 
   const explanation = {
-    requestable: {
+    undetermined: {
       icon: "qrcode-scan",
       title: "Scan a card to say thanks",
       message: "Nods uses the camera only to read QR codes. Nothing is recorded or saved.",

@@ -28,14 +28,14 @@ describe("permission", () => {
   test("is requested only after the explanation", async () => {
     const { camera } = await renderScan();
     await screen.findByText(/only to read QR codes/);
-    expect(camera.permission).toBe("requestable");
+    expect(camera.permission).toBe("undetermined");
 
     await pressButton("Continue");
 
     expect(await screen.findByTestId("camera")).toBeOnTheScreen();
   });
 
-  test.each(["denied", "requestable"])(
+  test.each(["denied", "undetermined"])(
     "links to Settings after a request that results in %s",
     async (requestResult) => {
       const { links } = await renderScan({ requestResult });

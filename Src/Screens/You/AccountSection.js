@@ -1,14 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
 import Dialog from "../../Components/Dialog/Dialog";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
-import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
 import { useServerPages } from "../../Hooks/Account/useServerPages";
-import { useSignOut } from "../../Hooks/Session/useSignOut";
-import SignOutDialog from "../SignOutDialog/SignOutDialog";
+import { useSignOut, useSignOutConfirmation } from "../../Hooks/Session/useSignOut";
+import { useConfirmation } from "../../Hooks/Shared/useConfirmation";
 
 const PAGES = [
   { path: "/help", icon: "help-circle-outline", label: "Help" },
@@ -21,7 +19,7 @@ export default function AccountSection() {
   const openPage = useServerPages();
   const { signOutEverywhere } = useSignOut();
   const { confirm, dialogProps } = useConfirmation();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const signOutConfirmation = useSignOutConfirmation();
 
   function handleSignOutEverywhere() {
     confirm({
@@ -48,7 +46,7 @@ export default function AccountSection() {
           icon="logout"
           label="Sign out"
           chevron={false}
-          onPress={() => setIsSignOutVisible(true)}
+          onPress={() => confirm(signOutConfirmation)}
         />
         <SettingsRow
           icon="cellphone-remove"
@@ -63,7 +61,7 @@ export default function AccountSection() {
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </RowGroup>
-      <SignOutDialog visible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+
       <Dialog {...dialogProps} />
     </>
   );

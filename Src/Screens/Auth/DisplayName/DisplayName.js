@@ -2,17 +2,16 @@ import { View } from "react-native";
 
 import AppText from "../../../Components/AppText/AppText";
 import Avatar from "../../../Components/Avatar/Avatar";
-import Button from "../../../Components/Button/Button";
 import Coin from "../../../Components/Coin/Coin";
 import Header from "../../../Components/Header/Header";
 import IconButton from "../../../Components/IconButton/IconButton";
 import IconDisc from "../../../Components/IconDisc/IconDisc";
 import Screen from "../../../Components/Screen/Screen";
 import { useDisplayNameForm } from "../../../Hooks/Account/useDisplayNameForm";
-import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
-import { useMe } from "../../../Hooks/Shared/useMe";
 import { useSignOut } from "../../../Hooks/Session/useSignOut";
+import { useMe } from "../../../Hooks/Shared/useMe";
 import DisplayNameField from "../../Shared/DisplayNameField/DisplayNameField";
+import OnlineButton from "../../Shared/OnlineButton/OnlineButton";
 import useStyles from "./DisplayNameStyles";
 
 const AVATAR_SIZE = 72;
@@ -20,7 +19,7 @@ const AVATAR_SIZE = 72;
 export default function DisplayName() {
   const styles = useStyles();
   const me = useMe();
-  const isOnline = useIsOnline();
+
   const { signOut } = useSignOut();
   const form = useDisplayNameForm();
 
@@ -34,19 +33,12 @@ export default function DisplayName() {
           actions={<IconButton icon="logout" label="Sign out" variant="onNavy" onPress={signOut} />}
         />
       }
-      footer={
-        <Button
-          label={isOnline ? "Continue" : "Needs a connection"}
-          disabled={!isOnline}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<OnlineButton label="Continue" loading={form.isSubmitting} onPress={form.submit} />}
       contentStyle={styles.content}
     >
       <View style={styles.introduction}>
-        {form.displayName.trim() ? (
-          <Avatar person={{ ...me, displayName: form.displayName }} size={AVATAR_SIZE} />
+        {form.text.trim() ? (
+          <Avatar person={{ ...me, displayName: form.text }} size={AVATAR_SIZE} />
         ) : (
           <IconDisc icon="account-outline" size={AVATAR_SIZE} />
         )}

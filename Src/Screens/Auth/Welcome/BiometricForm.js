@@ -4,12 +4,12 @@ import AppText from "../../../Components/AppText/AppText";
 import Button from "../../../Components/Button/Button";
 import Dialog from "../../../Components/Dialog/Dialog";
 import { useConfirmation } from "../../../Hooks/Shared/useConfirmation";
-import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
+import OnlineButton from "../../Shared/OnlineButton/OnlineButton";
 import useStyles from "./WelcomeStyles";
 
 export default function BiometricForm({ biometricSignIn, onUseEmail }) {
   const styles = useStyles();
-  const isOnline = useIsOnline();
+
   const { confirm, dialogProps } = useConfirmation();
   const { account, method, isSigningIn, signIn, forgetAccount } = biometricSignIn;
 
@@ -32,10 +32,9 @@ export default function BiometricForm({ biometricSignIn, onUseEmail }) {
         </AppText>
         <AppText color="textSecondary">{account.email}</AppText>
       </View>
-      <Button
+      <OnlineButton
         icon={method.icon}
-        label={isOnline ? `Sign in with ${method.name}` : "Needs a connection"}
-        disabled={!isOnline}
+        label={`Sign in with ${method.name}`}
         loading={isSigningIn}
         onPress={signIn}
       />

@@ -3,16 +3,16 @@ import { View } from "react-native";
 import AppText from "../../../Components/AppText/AppText";
 import Button from "../../../Components/Button/Button";
 import TextField from "../../../Components/TextField/TextField";
-import { useEmailForm } from "../../../Hooks/Session/useEmailForm";
-import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
 import { useServerPages } from "../../../Hooks/Account/useServerPages";
+import { useEmailForm } from "../../../Hooks/Session/useEmailForm";
+import OnlineButton from "../../Shared/OnlineButton/OnlineButton";
 import useStyles from "./WelcomeStyles";
 
 export default function EmailForm({ biometricMethod, onUseBiometrics }) {
   const styles = useStyles();
-  const isOnline = useIsOnline();
+
   const openPage = useServerPages();
-  const { email, errorMessage, isSubmitting, changeEmail, submitForm } = useEmailForm();
+  const form = useEmailForm();
 
   return (
     <>
@@ -27,22 +27,17 @@ export default function EmailForm({ biometricMethod, onUseBiometrics }) {
         hideLabel
         icon="email-outline"
         placeholder="Your email address"
-        value={email}
-        error={errorMessage}
-        onChangeText={changeEmail}
-        onSubmitEditing={submitForm}
+        value={form.text}
+        error={form.errorMessage}
+        onChangeText={form.changeText}
+        onSubmitEditing={form.submit}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
       />
-      <Button
-        label={isOnline ? "Email me a code" : "Needs a connection"}
-        disabled={!isOnline}
-        loading={isSubmitting}
-        onPress={submitForm}
-      />
+      <OnlineButton label="Email me a code" loading={form.isSubmitting} onPress={form.submit} />
       {biometricMethod && (
         <Button variant="text" label={`Use ${biometricMethod.name}`} onPress={onUseBiometrics} />
       )}

@@ -4,11 +4,8 @@ import AppText from "../../../Components/AppText/AppText";
 import Avatar from "../../../Components/Avatar/Avatar";
 import Icon from "../../../Components/Icon/Icon";
 import { getFirstName } from "../../../Utils/names";
-import { formatCount } from "../../../Utils/text";
+import { formatCount, LEFT_TO_RIGHT_MARK } from "../../../Utils/text";
 import useStyles from "./WelcomeStyles";
-
-// Without it, a right-to-left name at the start reverses the order of the sentence.
-const LEFT_TO_RIGHT_MARK = "\u200e";
 
 export default function InvitePreview({ invite: { isValid, inviter, groupName, memberCount } }) {
   const styles = useStyles();

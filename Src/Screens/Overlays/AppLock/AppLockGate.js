@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { Keyboard, View } from "react-native";
 
 import Coin from "../../../Components/Coin/Coin";
-import { DialogProvider } from "../../../Components/Dialog/Dialog";
+import { DialogProvider } from "../../../Components/Dialog/DialogProvider";
 import Screen from "../../../Components/Screen/Screen";
 import { useAppLock } from "../../../Hooks/Security/useAppLock";
 import useStyles from "./AppLockStyles";

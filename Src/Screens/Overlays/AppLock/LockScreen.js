@@ -1,21 +1,23 @@
-import { useState } from "react";
 import { BackHandler, View } from "react-native";
 
 import AppText from "../../../Components/AppText/AppText";
 import Button from "../../../Components/Button/Button";
 import Coin from "../../../Components/Coin/Coin";
+import Dialog from "../../../Components/Dialog/Dialog";
 import Icon from "../../../Components/Icon/Icon";
 import Notice from "../../../Components/Notice/Notice";
 import Screen from "../../../Components/Screen/Screen";
 import { useUnlock } from "../../../Hooks/Security/useUnlock";
+import { useSignOutConfirmation } from "../../../Hooks/Session/useSignOut";
+import { useConfirmation } from "../../../Hooks/Shared/useConfirmation";
 import { useBackHandler } from "../../../Utils/useBackHandler";
-import SignOutDialog from "../../SignOutDialog/SignOutDialog";
 import useStyles from "./AppLockStyles";
 
 export default function LockScreen() {
   const styles = useStyles();
   const { method, isPrompting, errorMessage, retryUnlock } = useUnlock();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const { confirm, dialogProps } = useConfirmation();
+  const signOutConfirmation = useSignOutConfirmation();
 
   // Back would otherwise reach the navigator and the sheets under the lock.
   useBackHandler(true, () => BackHandler.exitApp());
@@ -35,7 +37,11 @@ export default function LockScreen() {
             loading={isPrompting}
             onPress={retryUnlock}
           />
-          <Button variant="onNavyText" label="Sign out" onPress={() => setIsSignOutVisible(true)} />
+          <Button
+            variant="onNavyText"
+            label="Sign out"
+            onPress={() => confirm(signOutConfirmation)}
+          />
         </>
       }
     >
@@ -51,7 +57,7 @@ export default function LockScreen() {
       <AppText variant="bodyLarge" color="onNavySecondary" align="center">
         {method ? `Use ${method.name} or your passcode.` : "Use your passcode."}
       </AppText>
-      <SignOutDialog visible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+      <Dialog {...dialogProps} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import SegmentedControl from "../../../Components/SegmentedControl/SegmentedCont
 import TextField from "../../../Components/TextField/TextField";
 import { useInviteForm } from "../../../Hooks/Invites/useInviteForm";
 import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
+import OnlineButton from "../../Shared/OnlineButton/OnlineButton";
 import useStyles from "./InviteSheetStyles";
 
 const AUDIENCE_OPTIONS = [
@@ -81,9 +82,9 @@ export default function InviteForm({ group, onClose }) {
         {validityText}
       </AppText>
       {isOnline && <SaveErrorNotice error={form.error} onRetry={form.retry} />}
-      <Button
-        label={isOnline ? "Share invite link" : "Needs a connection"}
-        icon={isOnline ? "share-variant-outline" : "cloud-off-outline"}
+      <OnlineButton
+        label="Share invite link"
+        icon="share-variant-outline"
         {...getChannelProps("share")}
       />
       <View style={styles.buttonRow}>

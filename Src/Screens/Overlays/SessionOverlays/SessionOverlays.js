@@ -1,8 +1,8 @@
 import Dialog from "../../../Components/Dialog/Dialog";
-import { useCanInterrupt } from "../../../Hooks/Session/useCanInterrupt";
+import { useTierCelebration } from "../../../Hooks/Account/useTierCelebration";
 import { usePendingNotification } from "../../../Hooks/Notifications/usePendingNotification";
 import { usePushPrompt } from "../../../Hooks/Notifications/usePushPrompt";
-import { useTierCelebration } from "../../../Hooks/Account/useTierCelebration";
+import { useCanInterrupt } from "../../../Hooks/Session/useCanInterrupt";
 import TierCelebration from "../TierCelebration/TierCelebration";
 
 /** Whatever appears without the user asking for it. Mount it only while signed in and unlocked. */

@@ -6,17 +6,17 @@ const COUNTER_THRESHOLD = 30;
 
 /** `form` is the result of `useDisplayNameForm`. */
 export default function DisplayNameField({ form, ...fieldProps }) {
-  const hasCounter = form.displayName.length >= COUNTER_THRESHOLD;
+  const hasCounter = form.text.length >= COUNTER_THRESHOLD;
 
   return (
     <TextField
       label="Your name"
       placeholder="First and last name"
-      value={form.displayName}
+      value={form.text}
       error={form.errorMessage}
-      counter={hasCounter && formatLengthCounter(form.displayName, LIMITS.displayName.max)}
-      onChangeText={form.changeDisplayName}
-      onSubmitEditing={form.submitForm}
+      counter={hasCounter && formatLengthCounter(form.text, LIMITS.displayName.max)}
+      onChangeText={form.changeText}
+      onSubmitEditing={form.submit}
       autoComplete="name"
       autoCapitalize="words"
       autoCorrect={false}

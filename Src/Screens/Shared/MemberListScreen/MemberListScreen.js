@@ -1,5 +1,4 @@
 import MemberList from "../../../Components/MemberList/MemberList";
-import PullToRefresh from "../../../Components/PullToRefresh/PullToRefresh";
 import QueryContent from "../../../Components/QueryContent/QueryContent";
 import Screen from "../../../Components/Screen/Screen";
 
@@ -14,9 +13,8 @@ export default function MemberListScreen({ header, query, members, renderMember 
           members={members}
           renderMember={renderMember}
           header={status}
-          refreshControl={
-            <PullToRefresh refreshing={query.isRefreshing} onRefresh={query.refresh} />
-          }
+          refreshing={query.isRefreshing}
+          onRefresh={query.refresh}
         />
       ) : (
         status
