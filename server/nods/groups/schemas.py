@@ -46,6 +46,7 @@ class GroupResponse(Schema):
     member_count: int
     viewer_role: Role
     is_muted: bool
+    open_report_count: int = Field(description="0 unless the viewer is an admin.")
     giving_balance: int
     received_balance: int
     next_allowance_date: date

@@ -25,6 +25,10 @@ GROUPS_QUERY = """
             SELECT count(*) FROM memberships WHERE group_id = groups.id AND state = 'active'
         ) AS member_count,
         (
+            SELECT count(*) FROM reports
+            WHERE viewer.role = 'admin' AND group_id = groups.id AND state = 'open'
+        ) AS open_report_count,
+        (
             SELECT json_agg(json_build_array(id, display_name, photo_id) ORDER BY joined_at, id)
             FROM (
                 SELECT user_id, joined_at FROM memberships
@@ -112,6 +116,7 @@ def build_group(row: Row[Any], now: datetime, public_url: str) -> GroupResponse:
         member_count=row.member_count,
         viewer_role=row.role,
         is_muted=row.is_muted,
+        open_report_count=row.open_report_count,
         giving_balance=allowance.giving_balance,
         received_balance=row.received_balance,
         next_allowance_date=next_allowance_date,

@@ -26,6 +26,7 @@ def test_creator_is_the_admin_with_the_starting_allowance(ann):
         "memberCount": 1,
         "viewerRole": "admin",
         "isMuted": False,
+        "openReportCount": 0,
         "givingBalance": 20,
         "receivedBalance": 0,
         "nextAllowanceDate": "2027-01-14",

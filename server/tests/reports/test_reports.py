@@ -215,3 +215,12 @@ def test_only_admins_get_events_about_a_report(api, ann, bo, cy, send_report, re
 
         assert admin_socket.receive_event_types() == ["group_changed", "group_changed"]
         assert member_socket.receive_event_types() == []
+
+
+def test_open_reports_are_counted_only_for_admins(
+    ann, bo, cy, group_id, gift_id, send_report, resolve_report
+):
+    resolve_report(send_report(cy, "member", bo.id), "dismiss")
+    send_report(cy, "gift", gift_id)
+
+    assert [user.get_group(group_id)["openReportCount"] for user in (ann, bo, cy)] == [1, 0, 0]
