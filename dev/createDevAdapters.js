@@ -40,7 +40,7 @@ function createPhoneAdapters(settings) {
     ...adapters,
     http: createHttp(`http://${expoHost}:${API_PORT}`, settings),
     links: { ...adapters.links, subscribe: urls.subscribe, receiveUrl: urls.emit },
-    network,
+    network: Object.assign(network, { refresh: adapters.network.refresh }),
     pushGateway: createFakePushGateway(),
   };
 }

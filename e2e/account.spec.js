@@ -1,20 +1,17 @@
 const jsQR = require("jsqr");
 
 const {
-  configureBiometrics,
-  emitCameraFrame,
   enableAppLock,
   enableBiometricSignIn,
-  getButton,
   openYouTab,
-  presetPhoto,
   pressAndConfirm,
-} = require("./support/account");
-const { changeAppState, expect, goOffline, goOnline, test } = require("./support/fixtures");
+  signInWithEmail,
+} = require("./support/actions");
+const { changeAppState, goOffline, goOnline } = require("./support/device");
+const { configureBiometrics, emitCameraFrame, presetPhoto } = require("./support/fakes");
+const { expect, test } = require("./support/fixtures");
+const { getButton, getHeading } = require("./support/locators");
 const { apiUrl } = require("./support/settings");
-const { signInWithEmail } = require("./support/signIn");
-
-const getHeading = (page, name) => page.getByRole("heading", { name });
 
 async function openAnnOnYouTab({ api, openApp }) {
   const { group, members } = await api.createScenario();
@@ -42,18 +39,6 @@ async function decodeQrCode(page, locator) {
   }, screenshot.toString("base64"));
   return jsQR(Uint8ClampedArray.from(pixels), width, height)?.data;
 }
-
-test("Acceptance check 1: a first sign-in shows the Groups empty state", async ({
-  api,
-  openApp,
-}) => {
-  const page = await openApp();
-
-  await signInWithEmail(page, api, api.createEmail(), "Ann Reyes");
-
-  await expect(page.getByText("Thanks start with a group")).toBeVisible();
-  await expect(getButton(page, "Create group").last()).toBeVisible();
-});
 
 test("Acceptance check 11: the lock precedes any content after 2 minutes in the background", async ({
   api,

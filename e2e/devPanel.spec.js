@@ -1,5 +1,5 @@
-const { getButton } = require("./support/account");
 const { expect, test } = require("./support/fixtures");
+const { getButton } = require("./support/locators");
 
 /** The panel's button is absent while `navigator.webdriver` is true. */
 const clearWebdriverFlag = (page) =>

@@ -1,8 +1,9 @@
-const { listNumberedGifts } = require("./support/feedScenarios");
-const { dropCalls, expect, goOffline, test } = require("./support/fixtures");
-const { fillGift, getButton, openFeed, openGive, scrollFeed } = require("./support/giving");
+const { fillGift, openFeed, openGive, scrollFeed, signInWithEmail } = require("./support/actions");
+const { dropCalls, goOffline } = require("./support/device");
+const { expect, test } = require("./support/fixtures");
+const { getButton } = require("./support/locators");
+const { listNumberedGifts } = require("./support/scenarios");
 const { apiUrl } = require("./support/settings");
-const { signInWithEmail } = require("./support/signIn");
 
 const REFERENCE_PATTERN = /G-[0-9A-HJKMNP-TV-Z]{8}/;
 
@@ -23,7 +24,7 @@ async function listGifts(api, member, group) {
   return (await api.callAs(member, `GET /groups/${group.id}/feed`)).items;
 }
 
-test("acceptance check 1: sign-in with a new email shows the Groups empty state", async ({
+test("Acceptance check 1: sign-in with a new email shows the Groups empty state", async ({
   api,
   openApp,
 }) => {
@@ -35,7 +36,7 @@ test("acceptance check 1: sign-in with a new email shows the Groups empty state"
   await expect(getButton(page, "Create group")).toBeVisible();
 });
 
-test("acceptance check 2: the allowance caps a giving balance of 490 at 500", async ({
+test("Acceptance check 2: the allowance caps a giving balance of 490 at 500", async ({
   api,
   openApp,
 }) => {
@@ -46,7 +47,7 @@ test("acceptance check 2: the allowance caps a giving balance of 490 at 500", as
   await expect(getBalance(page, "To give 500N")).toBeVisible();
 });
 
-test("acceptance check 3: a gift debits the giver, credits the recipient and enters the feed", async ({
+test("Acceptance check 3: a gift debits the giver, credits the recipient and enters the feed", async ({
   api,
   openApp,
 }) => {
@@ -64,7 +65,7 @@ test("acceptance check 3: a gift debits the giver, credits the recipient and ent
   await expect(getBalance(await openApp(bo), "Received 25N")).toBeVisible();
 });
 
-test("acceptance check 4: an amount over the balance disables confirm and shows the limit", async ({
+test("Acceptance check 4: an amount over the balance disables confirm and shows the limit", async ({
   api,
   openApp,
 }) => {
@@ -78,7 +79,7 @@ test("acceptance check 4: an amount over the balance disables confirm and shows 
   await expect(page.getByRole("alert")).toContainText("You have 10N to give.");
 });
 
-test("acceptance check 5: a received balance cannot be given", async ({ api, openApp }) => {
+test("Acceptance check 5: a received balance cannot be given", async ({ api, openApp }) => {
   const { ann } = await createPair(api, { givingBalance: 0, receivedBalance: 300 });
   const page = await openApp(ann);
   await expect(getBalance(page, "Received 300N")).toBeVisible();
@@ -90,7 +91,7 @@ test("acceptance check 5: a received balance cannot be given", async ({ api, ope
   await expect(page.getByText("They can’t be passed on.")).toBeVisible();
 });
 
-test("acceptance check 12: one gift at 99 points changes the tier to Silver", async ({
+test("Acceptance check 12: one gift at 99 points changes the tier to Silver", async ({
   api,
   openApp,
 }) => {

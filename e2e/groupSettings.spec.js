@@ -1,6 +1,6 @@
+const { openFeed, openSettings, pressDialogButton } = require("./support/actions");
 const { expect, test } = require("./support/fixtures");
-const { getButton, openFeed } = require("./support/giving");
-const { getText, openSettings, pressDialogButton } = require("./support/groups");
+const { getButton, getText } = require("./support/locators");
 
 async function openBothApps(api, openApp, scenario) {
   const { group, members } = await api.createScenario(scenario);

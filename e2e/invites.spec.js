@@ -1,13 +1,8 @@
-const { expect, openLink, test } = require("./support/fixtures");
-const { fillGift, getButton } = require("./support/giving");
-const {
-  createInvite,
-  createOutsider,
-  getText,
-  openSettings,
-  pressDialogButton,
-} = require("./support/groups");
-const { signInWithEmail } = require("./support/signIn");
+const { fillGift, openSettings, pressDialogButton, signInWithEmail } = require("./support/actions");
+const { openLink } = require("./support/device");
+const { expect, test } = require("./support/fixtures");
+const { getButton, getText } = require("./support/locators");
+const { createInvite, createOutsider } = require("./support/scenarios");
 
 const getFeedHeading = (page) => page.getByRole("heading", { name: "Harbour Café", exact: true });
 

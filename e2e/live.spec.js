@@ -1,4 +1,5 @@
-const { expect, goOffline, goOnline, test, waitForSocket } = require("./support/fixtures");
+const { goOffline, goOnline } = require("./support/device");
+const { expect, test, waitForSocket } = require("./support/fixtures");
 
 const OLD_REASON = "Fixed the grinder";
 const NEW_REASON = "Stayed late to close";

@@ -1,6 +1,6 @@
-const { CAFE_SCENARIO } = require("./support/feedScenarios");
+const { openFeed } = require("./support/actions");
 const { expect, test } = require("./support/fixtures");
-const { openFeed } = require("./support/giving");
+const { CAFE_SCENARIO } = require("./support/scenarios");
 
 test.use({ timezoneId: "Etc/GMT+8" });
 

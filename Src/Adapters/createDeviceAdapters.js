@@ -7,6 +7,7 @@ import { camera } from "./camera";
 import { clipboard } from "./clipboard";
 import { clock } from "./clock";
 import { device } from "./device";
+import { fileCache } from "./fileCache";
 import { haptics } from "./haptics";
 import { links } from "./links";
 import { network } from "./network";
@@ -27,6 +28,7 @@ export function createDeviceAdapters() {
     clipboard,
     clock,
     device,
+    fileCache,
     haptics,
     links,
     network,

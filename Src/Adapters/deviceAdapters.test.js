@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Camera, CameraView } from "expo-camera";
-import { File } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
+import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
 import * as Linking from "expo-linking";
 import * as ScreenCapture from "expo-screen-capture";
@@ -8,6 +9,7 @@ import * as Sharing from "expo-sharing";
 import { Platform, Share } from "react-native";
 
 import { camera } from "./camera";
+import { fileCache } from "./fileCache";
 import { photoPicker } from "./photoPicker";
 import { screenPrivacy } from "./screenPrivacy";
 import { sharing } from "./sharing";
@@ -19,6 +21,17 @@ jest.mock("expo-camera", () => ({
 }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
+  Directory: class {
+    constructor(...pathSegments) {
+      this.uri = pathSegments.join("/");
+    }
+    exists = true;
+    create() {}
+    delete() {}
+    toString() {
+      return this.uri;
+    }
+  },
   File: class {
     static downloadFileAsync = jest.fn();
     constructor(...pathSegments) {
@@ -30,6 +43,7 @@ jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
   launchImageLibraryAsync: jest.fn(),
 }));
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock("expo-linking");
 jest.mock("expo-screen-capture");
 jest.mock("expo-sharing");
@@ -157,7 +171,7 @@ describe("sharing", () => {
       headers: DOWNLOAD.headers,
       idempotent: true,
     });
-    expect(Sharing.shareAsync).toHaveBeenCalledWith("file:///cache/feed.csv", {
+    expect(Sharing.shareAsync).toHaveBeenCalledWith("file:///cache/downloads/feed.csv", {
       mimeType: "text/csv",
     });
   });
@@ -170,10 +184,19 @@ describe("sharing", () => {
   });
 });
 
+test("fileCache deletes the downloads and clears the image cache", async () => {
+  const deleteDirectory = jest.spyOn(Directory.prototype, "delete");
+
+  await fileCache.clear();
+
+  expect(deleteDirectory.mock.contexts).toMatchObject([{ uri: "file:///cache/downloads" }]);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
 test("wallet opens the pass URL on iOS and shares the pass file on Android", async () => {
   const passUrl = "https://nods.example.com/card.pkpass";
   const sharedFile = [
-    "file:///cache/nods-card.pkpass",
+    "file:///cache/downloads/nods-card.pkpass",
     { mimeType: "application/vnd.apple.pkpass" },
   ];
 

@@ -7,4 +7,6 @@ export const network = {
   /** Calls `listener(isOnline)` now and on each change. Returns the unsubscribe function. */
   subscribe: (listener) =>
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  /** Reads the state again and notifies the listeners. iOS reports no change in the background. */
+  refresh: () => NetInfo.refresh(),
 };

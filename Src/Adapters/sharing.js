@@ -1,6 +1,8 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import * as Sharing from "expo-sharing";
 import { Share } from "react-native";
+
+import { getDownloadDirectory } from "./fileCache";
 
 export const sharing = {
   /** Resolves to false when the user dismisses the sheet, which only iOS reports. */
@@ -12,7 +14,9 @@ export const sharing = {
 
   /** Downloads `url` to the cache and opens the share sheet. Rejects when the download fails. */
   async shareDownload({ url, headers, fileName, mimeType }) {
-    const destination = new File(Paths.cache, fileName);
+    const directory = getDownloadDirectory();
+    directory.create({ idempotent: true });
+    const destination = new File(directory, fileName);
     const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
     await Sharing.shareAsync(file.uri, { mimeType });
   },

@@ -1,11 +1,13 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Text } from "react-native";
+import { BackHandler, Switch, Text } from "react-native";
 
 import Button from "./Button/Button";
 import Dialog from "./Dialog/Dialog";
 import { DialogProvider } from "./Dialog/DialogProvider";
 import ErrorBoundary from "./ErrorBoundary/ErrorBoundary";
+import SettingsRow from "./SettingsRow/SettingsRow";
 import Sheet from "./Sheet/Sheet";
+import { SheetProvider } from "./Sheet/SheetProvider";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -40,7 +42,11 @@ test("a loading Button ignores presses", () => {
 test("Android Back closes a Sheet instead of navigating", () => {
   const pressBack = spyOnBackButton();
   const onClose = jest.fn();
-  render(<Sheet visible title="Invite" onClose={onClose} />);
+  render(
+    <SheetProvider>
+      <Sheet visible title="Invite" onClose={onClose} />
+    </SheetProvider>,
+  );
 
   expect(pressBack()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
@@ -67,6 +73,28 @@ test("an open Dialog hides the screen from screen readers", () => {
 
   expect(screen.getByText("Leave?")).toBeOnTheScreen();
   expect(screen.queryByText("Screen content")).toBeNull();
+});
+
+test("a Sheet hides the screen from screen readers only while it is open", () => {
+  const createElement = (visible) => (
+    <SheetProvider>
+      <Text>Screen content</Text>
+      <Sheet visible={visible} title="Invite" />
+    </SheetProvider>
+  );
+
+  render(createElement(true));
+  expect(screen.getByText("Invite")).toBeOnTheScreen();
+  expect(screen.queryByText("Screen content")).toBeNull();
+
+  screen.rerender(createElement(false));
+  expect(screen.getByText("Screen content")).toBeOnTheScreen();
+});
+
+test("a switch has the label prop that the native view reads", () => {
+  render(<SettingsRow label="App lock" onSwitchChange={jest.fn()} />);
+
+  expect(screen.UNSAFE_getByType(Switch).props.accessibilityLabel).toBe("App lock");
 });
 
 test("Retry in ErrorBoundary renders the children again", () => {

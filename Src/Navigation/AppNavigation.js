@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useState } from "react";
 
 import { DialogProvider } from "../Components/Dialog/DialogProvider";
+import { SheetProvider } from "../Components/Sheet/SheetProvider";
 import { useIncomingLinks } from "../Hooks/Links/usePendingLink";
 import { useAuthStatus } from "../Hooks/Session/useAuthStatus";
 import InviteSheetProvider from "../Screens/Overlays/InviteSheet/InviteSheetProvider";
@@ -31,12 +31,12 @@ export default function AppNavigation() {
       theme={createNavigationTheme(theme)}
     >
       <DialogProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <InviteSheetProvider isSignedIn={isSignedIn}>
             <RootStack authStatus={authStatus} />
           </InviteSheetProvider>
           {isSignedIn && isNavigatorReady && <SignedInEffects />}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </DialogProvider>
     </NavigationContainer>
   );

@@ -22,13 +22,19 @@ export const groupService = api.injectEndpoints({
   }),
 });
 
-/** Adds `group` to the cached list, or replaces the cached copy. */
+/** Thunk that adds `group` to the cached list, or replaces the cached copy. */
 export function upsertCachedGroup(group) {
-  return groupService.util.updateQueryData("getGroups", undefined, ({ items }) => {
-    const index = items.findIndex(({ id }) => id === group.id);
-    if (index === -1) items.unshift(group);
-    else items[index] = group;
-  });
+  return async (dispatch) => {
+    // A list that was requested earlier lacks the group, and would overwrite it.
+    await dispatch(groupService.util.getRunningQueryThunk("getGroups"));
+    dispatch(
+      groupService.util.updateQueryData("getGroups", undefined, ({ items }) => {
+        const index = items.findIndex(({ id }) => id === group.id);
+        if (index === -1) items.unshift(group);
+        else items[index] = group;
+      }),
+    );
+  };
 }
 
 export function removeCachedGroup(groupId) {

@@ -26,11 +26,7 @@ export const inviteService = api.injectEndpoints({
       /** Resolves once the group is in the cached list, where its screens read it. */
       async queryFn(token, { dispatch }, extraOptions, sendRequest) {
         const result = await sendRequest({ method: "POST", url: `/invites/${token}/accept` });
-        if (result.data) {
-          // A list requested before the join lacks the group, and would overwrite it.
-          await dispatch(api.util.getRunningQueryThunk("getGroups"));
-          dispatch(upsertCachedGroup(result.data));
-        }
+        if (result.data) await dispatch(upsertCachedGroup(result.data));
         return result;
       },
       invalidatesTags: ["Groups"],

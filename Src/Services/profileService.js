@@ -1,3 +1,4 @@
+import { UPLOAD_TIMEOUT_MS } from "../Config/api";
 import { api } from "./api";
 import { createWriteThrough } from "./createWriteThrough";
 
@@ -14,7 +15,7 @@ function createUploadRequest(file) {
   data.append("file", file);
   // Without the header, axios labels the body as URL-encoded and Android refuses to send it.
   const headers = { "Content-Type": "multipart/form-data" };
-  return { url: "/me/photo", method: "PUT", data, headers };
+  return { url: "/me/photo", method: "PUT", data, headers, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 export const profileService = api.injectEndpoints({

@@ -12,7 +12,7 @@ export const reportService = api.injectEndpoints({
     /** @returns {Schemas["ReportResponse"]} */
     createReport: build.mutation({
       query: (report) => ({ method: "POST", url: "/reports", data: report }),
-      invalidatesTags: (result, error, { groupId }) => [{ type: "Reports", id: groupId }],
+      invalidatesTags: (result, error, { groupId }) => ["Groups", { type: "Reports", id: groupId }],
     }),
     /** @returns {Schemas["ReportResponse"]} */
     resolveReport: build.mutation({

@@ -29,7 +29,8 @@ export const appLockSlice = createSlice({
   },
 });
 
-export const { appLockChanged, appLocked, appLockRestored, appUnlocked } = appLockSlice.actions;
+const { appLockChanged, appLockRestored, appUnlocked } = appLockSlice.actions;
+export const { appLocked } = appLockSlice.actions;
 export const { selectIsAppLockEnabled, selectIsLocked } = appLockSlice.selectors;
 
 /** Reads the setting's copy in secure storage, so that the lock holds offline and on the first frame. */

@@ -9,10 +9,10 @@ const CREDENTIAL_KEY = "deviceCredential";
 const { createDeviceCredential, revokeDeviceCredential, verifyDeviceCredential } =
   authService.endpoints;
 
-/** Resolves to the account that can sign in with biometrics on this device, or null. */
+/** Resolves to the account that can sign in with biometrics on this device, or null if it is absent or unreadable. */
 export function readBiometricAccount() {
   return async (dispatch, getState, { adapters }) =>
-    JSON.parse(await adapters.secureStorage.getItem(ACCOUNT_KEY));
+    JSON.parse(await adapters.secureStorage.getItem(ACCOUNT_KEY).catch(() => null));
 }
 
 /** Deletes the device's only copy of the credential. Resolves to the removed account, or null. */

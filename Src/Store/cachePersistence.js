@@ -26,7 +26,7 @@ function createCacheEntry({ endpointName, originalArgs, data, fulfilledTimeStamp
 }
 
 /** Reduces RTK Query's `queries` state to the entries that the app shows offline. */
-export function selectCacheEntries(queries) {
+function selectCacheEntries(queries) {
   const entries = Object.entries(queries).filter(
     ([, query]) => query.data && CACHED_ENDPOINT_NAMES.includes(query.endpointName),
   );

@@ -7,8 +7,14 @@ export const SESSION_TOKEN_KEY = "sessionToken";
 /** Resumes the stored session, with no network call. Without one, any cache left behind is cleared. */
 export function restoreSession() {
   return async (dispatch, getState, { adapters }) => {
-    const token = await adapters.secureStorage.getItem(SESSION_TOKEN_KEY);
-    if (token) await dispatch(restoreAppLock());
+    let token;
+    try {
+      token = await adapters.secureStorage.getItem(SESSION_TOKEN_KEY);
+      if (token) await dispatch(restoreAppLock());
+    } catch {
+      // A token or lock setting that cannot be decrypted requires a new sign-in.
+      token = null;
+    }
     dispatch(token ? sessionStarted(token) : sessionEnded({ reason: "absent" }));
   };
 }
@@ -22,12 +28,13 @@ export function startSession({ token, user }) {
   };
 }
 
-/** Listener that removes the token and the cache, whatever ended the session. */
+/** Listener that removes the token and the caches, whatever ended the session. */
 export const sessionCleanupListener = {
   actionCreator: sessionEnded,
   effect: async (action, { dispatch, extra }) => {
     dispatch(api.util.resetApiState());
     await extra.adapters.secureStorage.removeItem(SESSION_TOKEN_KEY);
     await extra.flushPersistedState();
+    await extra.adapters.fileCache.clear();
   },
 };

@@ -8,7 +8,7 @@ import { selectToken, sessionEnded, sessionStarted } from "./sessionSlice";
 const UNREVOKED_TOKENS_KEY = "unrevokedTokens";
 
 async function readUnrevokedTokens(secureStorage) {
-  return JSON.parse(await secureStorage.getItem(UNREVOKED_TOKENS_KEY)) ?? [];
+  return JSON.parse(await secureStorage.getItem(UNREVOKED_TOKENS_KEY).catch(() => null)) ?? [];
 }
 
 async function updateUnrevokedTokens(secureStorage, update) {

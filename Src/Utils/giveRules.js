@@ -35,6 +35,7 @@ export function validateGiveForm({ mode, group, request, recipients, amount, rea
   const blocker = [
     !isOnline && "Needs a connection",
     request && CLOSED_REQUEST_MESSAGES[request.state],
+    isOverBalance && group.givingBalance === 0 && "You have nothing left to give for now.",
     isOverBalance && "That’s more than you have to give.",
     recipients.length === 0 && (mode === "request" ? "Choose who to ask." : "Choose who to thank."),
     rangeError && "Choose an amount.",

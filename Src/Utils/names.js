@@ -2,6 +2,8 @@
 const DELETED_ACCOUNT_NAME = "Deleted member";
 const PLACEHOLDER_NAMES = ["New member", DELETED_ACCOUNT_NAME];
 
+const ARABIC_LETTER = /[\u0600-\u06ff]/;
+
 function splitWords(displayName) {
   return displayName.trim().split(/\s+/);
 }
@@ -15,15 +17,20 @@ export function isDeletedAccount(person) {
   return person.displayName === DELETED_ACCOUNT_NAME;
 }
 
+/** The whole name when its first word is a title or an initial, such as "Dr." or "J". */
 export function getFirstName(displayName) {
-  return PLACEHOLDER_NAMES.includes(displayName) ? displayName : splitWords(displayName)[0];
+  const [firstWord] = splitWords(displayName);
+  const isAbbreviation = /\.$|^[A-Za-z]$/.test(firstWord);
+  return isAbbreviation || PLACEHOLDER_NAMES.includes(displayName) ? displayName : firstWord;
 }
 
 /** The first letters of the first and last words, or the first symbol of a name with no letters. */
 export function getInitials(displayName) {
   const letters = splitWords(displayName).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   if (letters.length === 0) return Array.from(displayName.trim())[0] ?? "";
-  return (letters.length === 1 ? letters[0] : letters[0] + letters.at(-1)).toUpperCase();
+  // Two Arabic letters would join into a word.
+  const hasOneInitial = letters.length === 1 || ARABIC_LETTER.test(letters[0]);
+  return (hasOneInitial ? letters[0] : letters[0] + letters.at(-1)).toUpperCase();
 }
 
 /** "You" for the viewer, the full name when the first name is shared, otherwise the first name. */

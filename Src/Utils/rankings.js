@@ -3,5 +3,5 @@ import { formatAmount } from "./amounts";
 /** The accessible name of a leaderboard entry. */
 export function formatRankLabel({ rank, displayName, amount, isViewer }) {
   const name = isViewer ? `${displayName} (you)` : displayName;
-  return `Rank ${rank}, ${name}, ${formatAmount(amount)} given`;
+  return `${amount > 0 ? `Rank ${rank}` : "Unranked"}, ${name}, ${formatAmount(amount)} given`;
 }

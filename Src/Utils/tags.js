@@ -1,7 +1,7 @@
 import { foldText } from "./text";
 
 const TAG_PATTERN =
-  /((?<![\p{L}\p{N}])#[\p{L}\p{N}_][\p{L}\p{M}\p{N}_]*(?:-+[\p{L}\p{M}\p{N}_]+)*)/u;
+  /((?<![\p{L}\p{N}])#(?=[\p{N}\p{M}_-]*\p{L})[\p{L}\p{N}_][\p{L}\p{M}\p{N}_]*(?:-+[\p{L}\p{M}\p{N}_]+)*)/u;
 
 /** Splits `reason` into `{text, isTag}` segments. A tag's text includes its "#". */
 export function splitTags(reason) {

@@ -20,6 +20,10 @@ export function normalizeText(text) {
   return text.replace(/\r\n?/g, "\n").normalize("NFC").trim();
 }
 
+export function removeBlankLines(text) {
+  return text.replace(/\n\s*\n/g, "\n");
+}
+
 export function countCodePoints(text) {
   return Array.from(text).length;
 }
@@ -33,10 +37,11 @@ export function foldText(text) {
     .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter]);
 }
 
-/** True when every word of `searchText` occurs in `text`, ignoring case and accents. */
+/** True when every word of `searchText` occurs in `text`, ignoring case, accents and apostrophes. */
 export function matchesSearchText(text, searchText) {
-  const foldedText = foldText(text);
+  const foldedText = foldText(text).replaceAll("'", "");
   return foldText(searchText)
+    .replaceAll("'", "")
     .split(/\s+/)
     .every((word) => foldedText.includes(word));
 }

@@ -1,6 +1,7 @@
 import { getInitials, getShortName } from "./names";
 import { appendTag, containsTag, splitTags } from "./tags";
-import { matchesSearchText } from "./text";
+import { matchesSearchText, removeBlankLines } from "./text";
+import { searchTimeZones } from "./timeZones";
 
 test.each([
   ["Zoë Müller", " MULLER zoe"],
@@ -10,6 +11,23 @@ test.each([
   expect(matchesSearchText(text, searchText)).toBe(true);
 });
 
+test.each(["obrien", "o'brien"])("matchesSearchText finds O’Brien by %s", (searchText) => {
+  expect(matchesSearchText("Amir O’Brien", searchText)).toBe(true);
+});
+
+test("removeBlankLines keeps single line breaks", () => {
+  expect(removeBlankLines("One\n\n \ntwo\nthree")).toBe("One\ntwo\nthree");
+});
+
+test.each([
+  ["india", "Asia/Kolkata"],
+  ["UK", "Europe/London"],
+  ["UTC", "UTC"],
+  ["new y", "America/New_York"],
+])("searchTimeZones ranks the best match of %s first", (searchText, expectedTimeZone) => {
+  expect(searchTimeZones(searchText, [])[0].timeZone).toBe(expectedTimeZone);
+});
+
 test("matchesSearchText requires every word", () => {
   expect(matchesSearchText("Ann Reyes", "ann shah")).toBe(false);
 });
@@ -17,6 +35,7 @@ test("matchesSearchText requires every word", () => {
 test.each([
   ["Ann Maria Reyes", "AR"],
   ["bo", "B"],
+  ["محمد الأحمد", "م"],
   ["🎉 Émile", "É"],
   ["🎉🎉", "🎉"],
 ])("getInitials of %s is %s", (displayName, expected) => {
@@ -26,6 +45,7 @@ test.each([
 test.each([
   [{ id: "viewer", displayName: "Ann Reyes" }, "You"],
   [{ id: "other", displayName: "Bo Lindqvist" }, "Bo"],
+  [{ id: "other", displayName: "Dr. Amir O’Brien" }, "Dr. Amir O’Brien"],
   [{ userId: "other", displayName: "Sam Ortiz" }, "Sam Ortiz"],
   [{ id: "other", displayName: "Deleted member" }, "Deleted member"],
 ])("getShortName of %j is %s", (person, expected) => {
@@ -35,6 +55,7 @@ test.each([
 test.each([
   ["Great #teamwork!", ["#teamwork"]],
   ["#saved-the-day- and (#café)", ["#saved-the-day", "#café"]],
+  ["Our #1 in the #5k", ["#5k"]],
   ["Wrote C#code # alone #️⃣", []],
 ])("splitTags finds the tags of %j", (reason, expectedTags) => {
   expect(

@@ -1,6 +1,10 @@
 import { rawTimeZones } from "@vvo/tzdb";
 
-import { matchesSearchText } from "./text";
+import { foldText } from "./text";
+
+const COUNTRY_ABBREVIATIONS = { GB: "UK", US: "USA", AE: "UAE" };
+
+const listWords = (text) => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** "America/Argentina/Buenos_Aires" becomes "Buenos Aires". */
 export function formatTimeZoneName(timeZone) {
@@ -10,14 +14,24 @@ export function formatTimeZoneName(timeZone) {
 /** `timeZone` may be an alias of a listed zone, or a zone of no country, such as "UTC". */
 function createOption(timeZone, zone) {
   const label = formatTimeZoneName(timeZone);
-  if (!zone) return { timeZone, label, keywords: label };
+  if (!zone) return { timeZone, label, names: [label], keywords: label };
 
   const description = `${zone.countryName} · ${zone.alternativeName}`;
-  const keywords = [description, ...zone.group, ...zone.mainCities].join(" ");
-  return { timeZone, label, description, keywords };
+  const names = [label, zone.countryName, COUNTRY_ABBREVIATIONS[zone.countryCode] ?? ""];
+  const keywords = [
+    ...names,
+    zone.alternativeName,
+    zone.abbreviation,
+    ...zone.group,
+    ...zone.mainCities,
+  ].join(" ");
+  return { timeZone, label, description, names, keywords };
 }
 
-/** Lists the zones whose city, country or name matches: `suggestedTimeZones`, then the rest by label. */
+/**
+ * Lists the zones that have a word starting with each word of `searchText`: an exact city or
+ * country first, then `suggestedTimeZones`, then the rest by label.
+ */
 export function searchTimeZones(searchText, suggestedTimeZones) {
   const suggestedOptions = [...new Set(suggestedTimeZones)].map((timeZone) =>
     createOption(
@@ -25,12 +39,21 @@ export function searchTimeZones(searchText, suggestedTimeZones) {
       rawTimeZones.find(({ group }) => group.includes(timeZone)),
     ),
   );
-  const otherOptions = rawTimeZones
-    .filter(({ name }) => !suggestedTimeZones.includes(name))
-    .map((zone) => createOption(zone.name, zone))
+  const otherOptions = [
+    ...rawTimeZones.map((zone) => createOption(zone.name, zone)),
+    createOption("UTC"),
+  ]
+    .filter(({ timeZone }) => !suggestedTimeZones.includes(timeZone))
     .sort((first, second) => (first.label < second.label ? -1 : 1));
 
-  return [...suggestedOptions, ...otherOptions].filter(({ keywords }) =>
-    matchesSearchText(keywords, searchText),
-  );
+  const searchWords = listWords(searchText);
+  const isExactMatch = ({ names }) =>
+    names.some((name) => name && listWords(name).join() === searchWords.join());
+
+  return [...suggestedOptions, ...otherOptions]
+    .filter(({ keywords }) => {
+      const words = listWords(keywords);
+      return searchWords.every((searchWord) => words.some((word) => word.startsWith(searchWord)));
+    })
+    .sort((first, second) => Number(isExactMatch(second)) - Number(isExactMatch(first)));
 }

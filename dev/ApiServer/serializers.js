@@ -52,10 +52,13 @@ function serializeLatestGift(state, groupId) {
   return { fromUser, toUser, reason, isHidden, createdAt };
 }
 
+function countOpenReports({ reports }, groupId) {
+  return reports.filter((report) => report.groupId === groupId && report.state === "open").length;
+}
+
 /** The group as the holder of `membership` sees it. */
 export function serializeGroup(state, membership) {
   const { groupId, role, givingBalance, receivedBalance, isMuted } = membership;
- openReportCount: 0,
   const memberships = listMemberships(state, groupId);
   return {
     ...findById(state.groups, groupId),
@@ -64,6 +67,7 @@ export function serializeGroup(state, membership) {
     givingBalance,
     receivedBalance,
     isMuted,
+    openReportCount: role === "admin" ? countOpenReports(state, groupId) : 0,
     memberPreviews: memberships.slice(0, 3).map(({ userId }) => serializePerson(state, userId)),
     latestGift: serializeLatestGift(state, groupId),
     sharedFirstNames: listSharedFirstNames(state, groupId),

@@ -5,7 +5,7 @@ import { createFakePhotoPicker } from "./createFakePhotoPicker";
 import { createFakePushGateway } from "./createFakePushGateway";
 import { FakeSafeAreaProvider } from "./FakeSafeAreaProvider";
 
-export function createFakeStorage() {
+function createFakeStorage() {
   const values = new Map();
 
   return {
@@ -25,6 +25,9 @@ export function createFakeNetwork({ isOnline = true } = {}) {
       listener(this.isOnline);
       return emitter.subscribe(listener);
     },
+    async refresh() {
+      emitter.emit(this.isOnline);
+    },
     setIsOnline(value) {
       this.isOnline = value;
       emitter.emit(value);
@@ -32,12 +35,12 @@ export function createFakeNetwork({ isOnline = true } = {}) {
   };
 }
 
-export function createFakeAppState() {
+function createFakeAppState() {
   const emitter = createEmitter();
   return { subscribe: emitter.subscribe, changeState: emitter.emit };
 }
 
-export function createFakeLinks({ initialUrl = null } = {}) {
+function createFakeLinks({ initialUrl = null } = {}) {
   const emitter = createEmitter();
 
   return {
@@ -57,7 +60,7 @@ export function createFakeLinks({ initialUrl = null } = {}) {
   };
 }
 
-export function createFakeSharing() {
+function createFakeSharing() {
   return {
     sharedTexts: [],
     async shareText(message) {
@@ -73,7 +76,7 @@ export function createFakeSharing() {
   };
 }
 
-export function createFakeWallet() {
+function createFakeWallet() {
   return {
     addedPassUrls: [],
     shouldFail: false,
@@ -85,7 +88,7 @@ export function createFakeWallet() {
 }
 
 /** Stands still until it is advanced. */
-export function createFakeClock() {
+function createFakeClock() {
   let wallMs = Date.now();
   let monotonicMs = 0;
 
@@ -101,7 +104,7 @@ export function createFakeClock() {
   };
 }
 
-export function createFakeScreenPrivacy() {
+function createFakeScreenPrivacy() {
   return {
     isEnabled: false,
     async enable() {
@@ -113,7 +116,7 @@ export function createFakeScreenPrivacy() {
   };
 }
 
-export function createFakeClipboard() {
+function createFakeClipboard() {
   return {
     text: "",
     async writeText(text) {
@@ -125,7 +128,16 @@ export function createFakeClipboard() {
   };
 }
 
-export function createFakeHaptics() {
+function createFakeFileCache() {
+  return {
+    clearCount: 0,
+    async clear() {
+      this.clearCount += 1;
+    },
+  };
+}
+
+function createFakeHaptics() {
   const playedEffects = [];
 
   return {
@@ -149,6 +161,7 @@ export function createFakeAdapters() {
       getAppVersion: () => "1.0.0",
       getTimeZone: () => "Europe/London",
     },
+    fileCache: createFakeFileCache(),
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
     network: createFakeNetwork(),

@@ -1,5 +1,5 @@
 /** The capabilities that `biometrics.getCapability` reports on typical devices. */
-export const DEVICE_CAPABILITIES = {
+const DEVICE_CAPABILITIES = {
   faceId: { method: "faceId", isEnrolled: true, hasPasscode: true, canStoreSecret: true },
   fingerprint: { method: "fingerprint", isEnrolled: true, hasPasscode: true, canStoreSecret: true },
   notEnrolled: { method: "faceId", isEnrolled: false, hasPasscode: true, canStoreSecret: false },

@@ -1,5 +1,5 @@
-import { useEffect, useState } from "react";
-import { DevSettings, Modal, Platform, Pressable, ScrollView, StyleSheet } from "react-native";
+import { useState } from "react";
+import { Modal, Platform, Pressable, ScrollView, StyleSheet } from "react-native";
 
 import AppText from "../../Src/Components/AppText/AppText";
 import Button from "../../Src/Components/Button/Button";
@@ -11,25 +11,22 @@ import EventSection from "./EventSection";
 
 const IS_PREVIEW = Platform.OS === "web";
 
-/**
- * On a phone the panel opens from the developer menu. In the preview its button lies in the empty
- * status bar area, and is absent from automated browsers.
- */
+/** The button is absent from automated browsers. In the preview it lies in the empty status bar. */
 export default function DevPanel({ adapters, settings }) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
 
-  useEffect(() => {
-    if (!IS_PREVIEW) DevSettings.addMenuItem("Nods dev panel", () => setIsOpen(true));
-  }, []);
-
   return (
     <>
-      {IS_PREVIEW && !navigator.webdriver && (
-        <Pressable role="button" onPress={() => setIsOpen(true)} style={styles.openButton}>
+      {!navigator.webdriver && (
+        <Pressable
+          role="button"
+          onPress={() => setIsOpen(true)}
+          style={[styles.openButton, IS_PREVIEW ? styles.statusBarButton : styles.edgeButton]}
+        >
           <AppText variant="caption" weight="semibold" color="white">
-            Dev panel
+            {IS_PREVIEW ? "Dev panel" : "Dev"}
           </AppText>
         </Pressable>
       )}
@@ -51,15 +48,9 @@ export default function DevPanel({ adapters, settings }) {
 }
 
 const styles = StyleSheet.create({
-  openButton: {
-    position: "absolute",
-    top: 10,
-    left: 16,
-    paddingHorizontal: 20,
-    paddingVertical: 5,
-    borderRadius: 16,
-    backgroundColor: "black",
-  },
+  openButton: { position: "absolute", borderRadius: 16, backgroundColor: "black" },
+  statusBarButton: { top: 10, left: 16, paddingHorizontal: 20, paddingVertical: 5 },
+  edgeButton: { top: "50%", left: -12, padding: 12, paddingRight: 4, opacity: 0.5 },
   content: {
     width: "100%",
     maxWidth: 430,

@@ -1,11 +1,13 @@
 import { useReducer } from "react";
 
 import { saveDevSettings } from "../devSettings";
+import { getFontScale, setFontScale } from "../Preview/fontScale";
 import ChipRow from "./ChipRow";
 
 const CONNECTION_LABELS = { online: "Online", offline: "Offline" };
 const PERMISSION_LABELS = { granted: "Granted", undetermined: "Not asked", denied: "Denied" };
 
+const FONT_SCALE_LABELS = { 1: "100%", 2: "200%" };
 const BIOMETRIC_DEVICE_LABELS = {
   faceId: "Face ID",
   fingerprint: "Fingerprint",
@@ -55,6 +57,15 @@ export default function DeviceSection({ adapters, settings, hasFakeDevice }) {
       />
       {hasFakeDevice && (
         <>
+          <ChipRow
+            title="Text size"
+            labels={FONT_SCALE_LABELS}
+            selectedValue={String(getFontScale())}
+            onSelect={(fontScale) => {
+              setFontScale(Number(fontScale));
+              forceRender();
+            }}
+          />
           <ChipRow
             title="Camera permission"
             labels={PERMISSION_LABELS}

@@ -1,5 +1,7 @@
 import { BackHandler, TextInput } from "react-native";
 
+import { enableFontScaling, setFontScale } from "./fontScale";
+
 // The transform makes `body` the containing block of fixed elements, so they stay inside the frame.
 const PHONE_FRAME_CSS = `
   html { background: #050608; }
@@ -21,6 +23,10 @@ const SWITCH_CSS = `
 
 /** Supplies what react-native-web lacks, and limits the page to a phone's width. */
 export function preparePreview() {
+  enableFontScaling();
+  // For end-to-end tests.
+  window.nodsSetFontScale = setFontScale;
+
   // BottomSheetTextInput calls this on blur.
   TextInput.State.currentlyFocusedInput = () => document.activeElement;
 

@@ -6,7 +6,7 @@ import { server } from "./testServer";
 
 /** The `toBeChecked` and `toBeDisabled` matchers do not read a native switch on both presets. */
 export function getSwitchProps(label) {
-  return screen.UNSAFE_getAllByType(Switch).find(({ props }) => props["aria-label"] === label)
+  return screen.UNSAFE_getAllByType(Switch).find(({ props }) => props.accessibilityLabel === label)
     .props;
 }
 

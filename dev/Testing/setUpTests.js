@@ -5,8 +5,8 @@ import { configure } from "@testing-library/react-native";
 configure({ asyncUtilTimeout: 15_000 });
 
 // React's development build captures a stack for each element, which dominates a screen test at
-// Jest's limit of 100 frames. Raise the limit to debug an exception.
-Error.stackTraceLimit = 3;
+// Jest's limit of 100 frames. This is Node's default; jest-expo finds its mocks by the stack too.
+Error.stackTraceLimit = 10;
 
 // redux-persist's write interval stops itself one tick after a flush, too late for a worker's exit.
 const startInterval = setInterval;

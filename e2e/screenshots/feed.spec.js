@@ -1,15 +1,11 @@
-const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/feedScenarios");
-const {
-  captureContent,
-  captureState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  test,
-} = require("../support/fixtures");
-const { getButton, openFeed, scrollFeed } = require("../support/giving");
-const { signInWithEmail } = require("../support/signIn");
+const { openFeed, scrollFeed, signInWithEmail } = require("../support/actions");
+const { captureContent, captureState } = require("../support/capture");
+const { delayCalls, dropCalls, goOffline } = require("../support/device");
+const { tapNotification } = require("../support/fakes");
+const { expect, test } = require("../support/fixtures");
+const { getButton } = require("../support/locators");
+const { captureQueryStates } = require("../support/queryStates");
+const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
 
 async function createScenarioWithReactions(api, scenario, emojisByMember) {
   const { group, members } = await api.createScenario(scenario);
@@ -54,9 +50,7 @@ test("first group", async ({ api, openApp }) => {
 });
 
 test("groups", async ({ api, openApp }) => {
-  const {
-    members: [ann],
-  } = await createCafe(api);
+  const [ann] = (await createCafe(api)).members;
   await api.callAs(ann, "POST /groups", { name: "Flat 4B", timeZone: "Europe/London" });
   const page = await openApp(ann);
   await expect(page.getByTestId("group-card")).toHaveCount(2);
@@ -67,9 +61,7 @@ test("groups", async ({ api, openApp }) => {
 });
 
 test("groups and feed while loading and after a failure", async ({ api, openApp }) => {
-  const {
-    members: [ann],
-  } = await createCafe(api);
+  const [ann] = (await createCafe(api)).members;
   for (const [state, interceptCalls, expectedLabel] of [
     ["loading", delayCalls, "Loading"],
     ["error", dropCalls, "Retry"],
@@ -143,6 +135,24 @@ test("gift page", async ({ api, openApp }) => {
   await openFeed(blockerPage);
   await expect(getButton(blockerPage, "From someone you blocked · Show").first()).toBeVisible();
   await captureState(blockerPage, "feed-collapsed-reason");
+});
+
+test("gift page while loading and after a failure", async ({ api, openApp }) => {
+  const { group, members, gifts } = await createCafe(api);
+  // With no cached feed, as after a notification on a new phone, the page has no copy to show.
+  const page = await openApp(members[0], {
+    beforeLoad: (newPage) => dropCalls(newPage, /\/feed$/),
+  });
+  await page.getByTestId("group-card").waitFor();
+  const data = { kind: "gift_received", groupId: group.id, giftId: gifts[0].id };
+
+  await captureQueryStates(page, {
+    name: "gift-uncached",
+    pathPattern: /^\/gifts\//,
+    openScreen: () => tapNotification(page, { data }),
+  });
+
+  await expect(page.getByText(gifts[0].ref)).toBeVisible();
 });
 
 test("extreme content", async ({ api, openApp }) => {

@@ -1,20 +1,12 @@
-const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/feedScenarios");
-const {
-  captureContent,
-  captureState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  goOnline,
-  test,
-} = require("../support/fixtures");
-const { fillGift, getButton, openGive } = require("../support/giving");
+const { fillGift, openGive } = require("../support/actions");
+const { captureContent, captureState } = require("../support/capture");
+const { delayCalls, dropCalls, goOffline, goOnline } = require("../support/device");
+const { expect, test } = require("../support/fixtures");
+const { getButton } = require("../support/locators");
+const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
 
 test("give and receipt", async ({ api, openApp }) => {
-  const {
-    members: [ann],
-  } = await api.createScenario(CAFE_SCENARIO);
+  const [ann] = (await api.createScenario(CAFE_SCENARIO)).members;
   const page = await openApp(ann);
   await openGive(page);
   await page.getByRole("checkbox", { name: "Bo Lindqvist" }).waitFor();
@@ -38,9 +30,7 @@ test("give and receipt", async ({ api, openApp }) => {
 });
 
 test("give to several people", async ({ api, openApp }) => {
-  const {
-    members: [ann],
-  } = await api.createScenario(CAFE_SCENARIO);
+  const [ann] = (await api.createScenario(CAFE_SCENARIO)).members;
   const page = await openApp(ann);
   await openGive(page);
   await fillGift(page, { recipientNames: ["Bo Lindqvist", "Priya Shah", "Jun Kato"], amount: 50 });
@@ -58,9 +48,7 @@ test("give to several people", async ({ api, openApp }) => {
 });
 
 test("give while loading, offline and unconfirmed", async ({ api, openApp }) => {
-  const {
-    members: [ann],
-  } = await api.createScenario(CAFE_SCENARIO);
+  const [ann] = (await api.createScenario(CAFE_SCENARIO)).members;
   const page = await openApp(ann);
   const stopDelaying = await delayCalls(page, /\/members$/);
   await openGive(page);

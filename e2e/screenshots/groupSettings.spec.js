@@ -1,10 +1,9 @@
-const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/feedScenarios");
-const { captureContent, captureState, expect, test } = require("../support/fixtures");
-const { getButton, openFeed } = require("../support/giving");
-const { createInvite, getText, openSettings, pressDialogButton } = require("../support/groups");
+const { openFeed, openSettings, pressDialogButton } = require("../support/actions");
+const { captureContent, captureState } = require("../support/capture");
+const { expect, test } = require("../support/fixtures");
+const { getButton, getHeading, getText } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
-
-const getHeading = (page, name) => page.getByRole("heading", { name });
+const { CAFE_SCENARIO, createInvite, EXTREME_SCENARIO } = require("../support/scenarios");
 
 async function createScenarioWithInvites(api, scenario, email) {
   const { group, members } = await api.createScenario(scenario);
@@ -82,8 +81,16 @@ test("reports", async ({ api, openApp }) => {
   const { group, members } = await api.createScenario(CAFE_SCENARIO);
   const [ann, bo, priya, marco] = members;
   const page = await openApp(ann);
-  await openSettings(page);
-  await page.getByRole("button", { name: /^Reports/ }).click();
+
+  await openFeed(page);
+  await captureQueryStates(page, {
+    name: "reports",
+    pathPattern: /\/reports$/,
+    async openScreen() {
+      await getButton(page, "Group settings").click();
+      await page.getByRole("button", { name: /^Reports/ }).click();
+    },
+  });
   await expect(page.getByText("Nothing to review")).toBeVisible();
   await captureState(page, "reports-empty");
 

@@ -1,8 +1,9 @@
-const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/feedScenarios");
-const { captureContent, captureState, expect, test } = require("../support/fixtures");
-const { getButton, openFeed } = require("../support/giving");
-const { getText, openSettings, pressDialogButton } = require("../support/groups");
+const { openFeed, openSettings, pressDialogButton } = require("../support/actions");
+const { captureContent, captureState } = require("../support/capture");
+const { expect, test } = require("../support/fixtures");
+const { getButton, getText } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
+const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
 
 const REASONS = [
   "Covered the early shift #teamwork",

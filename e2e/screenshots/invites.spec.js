@@ -1,17 +1,8 @@
-const { EXTREME_SCENARIO } = require("../support/feedScenarios");
-const {
-  captureContent,
-  captureState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  goOnline,
-  openLink,
-  test,
-} = require("../support/fixtures");
-const { getButton } = require("../support/giving");
-const { createInvite, createOutsider, getText } = require("../support/groups");
+const { captureContent, captureState } = require("../support/capture");
+const { delayCalls, dropCalls, goOffline, goOnline, openLink } = require("../support/device");
+const { expect, test } = require("../support/fixtures");
+const { getButton, getText } = require("../support/locators");
+const { createInvite, createOutsider, EXTREME_SCENARIO } = require("../support/scenarios");
 
 const openSheet = (page) => page.getByRole("button", { name: /^Invite to / }).click();
 

@@ -1,14 +1,6 @@
-const {
-  captureContent,
-  captureState,
-  changeAppState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  test,
-  waitForSocket,
-} = require("../support/fixtures");
+const { captureContent, captureState } = require("../support/capture");
+const { changeAppState, delayCalls, dropCalls, goOffline } = require("../support/device");
+const { expect, test, waitForSocket } = require("../support/fixtures");
 
 const SETTINGS_PATH = /notification-settings$/;
 const TIER_THRESHOLDS = { Silver: 100, Gold: 400, Platinum: 1000, Black: 2500 };

@@ -1,12 +1,6 @@
-const {
-  captureContent,
-  captureState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  test,
-} = require("../support/fixtures");
+const { captureContent, captureState } = require("../support/capture");
+const { delayCalls, dropCalls, goOffline } = require("../support/device");
+const { expect, test } = require("../support/fixtures");
 
 const MEMBER_NAMES = ["Ann Reyes", "Bo Lindqvist", "Tess Adeyemi", "Jun Kato", "Marco Ortiz"];
 

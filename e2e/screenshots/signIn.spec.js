@@ -1,22 +1,9 @@
-const {
-  configureBiometrics,
-  enableBiometricSignIn,
-  getButton,
-  openYouTab,
-  pressAndConfirm,
-} = require("../support/account");
-const {
-  captureContent,
-  captureState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  openLink,
-  test,
-} = require("../support/fixtures");
-
-const getField = (page, name) => page.getByRole("textbox", { name });
+const { enableBiometricSignIn, openYouTab, pressAndConfirm } = require("../support/actions");
+const { captureContent, captureState } = require("../support/capture");
+const { delayCalls, dropCalls, goOffline, openLink } = require("../support/device");
+const { configureBiometrics } = require("../support/fakes");
+const { expect, test } = require("../support/fixtures");
+const { getButton, getField } = require("../support/locators");
 
 test("Welcome", async ({ api, openApp }) => {
   const { group, members } = await api.createScenario({

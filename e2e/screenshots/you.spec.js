@@ -1,22 +1,14 @@
+const { enableAppLock, openYouTab } = require("../support/actions");
+const { captureContent, captureState } = require("../support/capture");
+const { changeAppState, delayCalls, dropCalls, goOffline } = require("../support/device");
 const {
   configureBiometrics,
   configureFake,
   emitCameraFrame,
-  enableAppLock,
-  getButton,
-  openYouTab,
   presetPhoto,
-} = require("../support/account");
-const {
-  captureContent,
-  captureState,
-  changeAppState,
-  delayCalls,
-  dropCalls,
-  expect,
-  goOffline,
-  test,
-} = require("../support/fixtures");
+} = require("../support/fakes");
+const { expect, test } = require("../support/fixtures");
+const { getButton } = require("../support/locators");
 
 const ANN = { displayName: "Ann Reyes", givingBalance: 140, receivedBalance: 310 };
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausen-Roy";

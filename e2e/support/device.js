@@ -37,6 +37,11 @@ function changeAppState(page, state) {
   return page.evaluate((value) => window.nodsAdapters.appState.changeState(value), state);
 }
 
+/** Sets the system text size; 2 is 200%. */
+function setFontScale(page, fontScale) {
+  return page.evaluate((value) => window.nodsSetFontScale(value), fontScale);
+}
+
 /** Handles the API calls whose path matches `pathPattern`. Returns a function that undoes it. */
 async function interceptCalls(page, pathPattern, handleRoute) {
   const matchesUrl = (url) => url.origin === apiUrl && pathPattern.test(url.pathname);
@@ -58,4 +63,5 @@ module.exports = {
   goOffline,
   goOnline,
   openLink,
+  setFontScale,
 };

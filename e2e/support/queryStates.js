@@ -2,7 +2,7 @@ const { expect } = require("@playwright/test");
 
 const { captureState } = require("./capture");
 const { goOffline, goOnline } = require("./device");
-const { getButton } = require("./giving");
+const { getButton } = require("./locators");
 
 /**
  * Opens a screen and captures the loading, error and offline states of the calls that match

@@ -4,10 +4,10 @@ import { formatAmount } from "../../Utils/amounts";
 import AppText from "../AppText/AppText";
 import useStyles from "./AmountBadgeStyles";
 
-export default function AmountBadge({ amount, label, style }) {
+export default function AmountBadge({ amount, label }) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <AppText variant="subheading" weight="bold" color="onGoldTint" maxFontSizeMultiplier={1.4}>
         {label ?? formatAmount(amount)}
       </AppText>

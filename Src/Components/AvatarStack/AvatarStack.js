@@ -4,9 +4,9 @@ import Avatar from "../Avatar/Avatar";
 
 const OVERLAP_RATIO = 0.12;
 
-export default function AvatarStack({ people, size = 36, ringColor, style }) {
+export default function AvatarStack({ people, size = 36 }) {
   return (
-    <View style={[{ flexDirection: "row" }, style]}>
+    <View style={{ flexDirection: "row" }}>
       {people.map((person, index) => (
         // Index keys let a recycled list row reuse its avatars.
         <Avatar
@@ -14,7 +14,7 @@ export default function AvatarStack({ people, size = 36, ringColor, style }) {
           person={person}
           size={size}
           ring
-          ringColor={ringColor}
+
           style={index > 0 && { marginStart: -size * OVERLAP_RATIO }}
         />
       ))}

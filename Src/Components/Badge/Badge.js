@@ -5,11 +5,11 @@ import { TONES } from "../../Theme/tones";
 import AppText from "../AppText/AppText";
 import useStyles from "./BadgeStyles";
 
-export default function Badge({ label, tone = "primary", style }) {
+export default function Badge({ label, tone = "primary" }) {
   const styles = useStyles();
   const { background, foreground } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: useColor(background) }, style]}>
+    <View style={[styles.badge, { backgroundColor: useColor(background) }]}>
       <AppText variant="caption" weight="semibold" color={foreground} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>

@@ -35,7 +35,7 @@ function SmallCoin({ x, y, size, progress }) {
 }
 
 /** `children` replaces the large coin; `spread` scales the vertical offsets to suit it. */
-export default function CoinBurst({ icon, size = 88, spread = 1, children, style }) {
+export default function CoinBurst({ icon, spread = 1, children }) {
   const styles = useStyles();
   const progress = useSharedValue(0);
   const growStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.5 + progress.get() / 2 }] }));
@@ -45,13 +45,11 @@ export default function CoinBurst({ icon, size = 88, spread = 1, children, style
   }, [progress]);
 
   return (
-    <View style={[styles.stage, style]}>
+    <View style={styles.stage}>
       {SMALL_COINS.map((coin) => (
         <SmallCoin key={coin.x} {...coin} y={coin.y * spread} progress={progress} />
       ))}
-      <Animated.View style={growStyle}>
-        {children ?? <Coin size={size} icon={icon} />}
-      </Animated.View>
+      <Animated.View style={growStyle}>{children ?? <Coin size={88} icon={icon} />}</Animated.View>
     </View>
   );
 }

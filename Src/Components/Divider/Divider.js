@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { useTheme } from "../../Theme/theme";
 
-export default function Divider({ style }) {
+export default function Divider() {
   const { colors } = useTheme();
-  return <View style={[{ height: 1, backgroundColor: colors.border }, style]} />;
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
 }

@@ -16,13 +16,12 @@ export default function EmptyState({
   onSecondary,
   coins = false,
   compact = false,
-  style,
 }) {
   const styles = useStyles();
   const discSize = compact ? 88 : 148;
 
   return (
-    <View style={[styles.container, !compact && styles.fullHeight, style]}>
+    <View style={[styles.container, !compact && styles.fullHeight]}>
       <View style={styles.illustration}>
         <IconDisc icon={icon} size={discSize} />
         {coins && <Coin size={discSize * 0.31} style={styles.largeCoin} />}

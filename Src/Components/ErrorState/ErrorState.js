@@ -16,7 +16,7 @@ const CONTENT_BY_CODE = {
   },
 };
 
-export default function ErrorState({ error, onRetry, style }) {
+export default function ErrorState({ error, onRetry }) {
   const styles = useStyles();
   const { icon, title, message } = CONTENT_BY_CODE[error?.code] ?? {
     icon: "alert-circle-outline",
@@ -26,7 +26,7 @@ export default function ErrorState({ error, onRetry, style }) {
   useAnnouncement(title);
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <IconDisc icon={icon} />
       <AppText role="heading" variant="subheading" align="center">
         {title}

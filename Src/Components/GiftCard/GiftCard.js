@@ -17,6 +17,8 @@ import ReactionBar from "../ReactionBar/ReactionBar";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./GiftCardStyles";
 
+const MAX_REASON_LINE_COUNT = 12;
+
 /** Takes its props, `gift` aside, from `useGiftCardProps`. */
 function GiftCard({
   gift,
@@ -60,7 +62,12 @@ function GiftCard({
         <AmountBadge amount={gift.amount} />
       </SpringPressable>
       <Pressable accessible={false} tabIndex={-1} onPress={() => onOpen(gift)}>
-        <GiftReason gift={gift} blockedUserIds={blockedUserIds} onPressTag={onPressTag} />
+        <GiftReason
+          gift={gift}
+          blockedUserIds={blockedUserIds}
+          onPressTag={onPressTag}
+          numberOfLines={MAX_REASON_LINE_COUNT}
+        />
       </Pressable>
       <ReactionBar
         gift={gift}

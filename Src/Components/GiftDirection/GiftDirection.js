@@ -20,7 +20,7 @@ export default function GiftDirection({
     <AppText
       variant="label"
       color={color}
-      numberOfLines={wrap ? 3 : 1}
+      numberOfLines={1}
       style={[styles.name, nameStyle, textStyle]}
     >
       {getShortName(person, { viewerId, sharedFirstNames })}

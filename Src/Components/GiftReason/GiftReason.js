@@ -2,12 +2,13 @@ import { useState } from "react";
 
 import { getCollapsedReasonLabel } from "../../Utils/gifts";
 import { splitTags } from "../../Utils/tags";
+import { removeBlankLines } from "../../Utils/text";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./GiftReasonStyles";
 
-export default function GiftReason({ gift, blockedUserIds, onPressTag, align }) {
+export default function GiftReason({ gift, blockedUserIds, onPressTag, ...textProps }) {
   const styles = useStyles();
   // An id rather than a flag, because the feed recycles this component for other gifts.
   const [revealedGiftId, setRevealedGiftId] = useState(null);
@@ -28,8 +29,8 @@ export default function GiftReason({ gift, blockedUserIds, onPressTag, align }) 
   }
 
   return (
-    <AppText variant="bodyLarge" align={align}>
-      {splitTags(gift.reason).map(({ text, isTag }, index) =>
+    <AppText variant="bodyLarge" {...textProps}>
+      {splitTags(removeBlankLines(gift.reason)).map(({ text, isTag }, index) =>
         isTag ? (
           <AppText
             key={index}

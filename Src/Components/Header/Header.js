@@ -17,7 +17,6 @@ export default function Header({
   actions,
   flush = false,
   children,
-  style,
 }) {
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -31,7 +30,6 @@ export default function Header({
           styles.header,
           { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) },
           flush && styles.flush,
-          style,
         ]}
       >
         <View style={[styles.titleRow, isNarrow && styles.narrowTitleRow]}>

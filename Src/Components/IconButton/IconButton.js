@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import Icon from "../Icon/Icon";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./IconButtonStyles";
@@ -7,6 +9,7 @@ export default function IconButton({
   label,
   variant = "tint",
   disabled = false,
+  hasBadge = false,
   style,
   ...pressableProps
 }) {
@@ -25,6 +28,7 @@ export default function IconButton({
         color={variant === "onNavy" ? "onNavy" : "primary"}
         style={disabled && styles.disabledIcon}
       />
+      {hasBadge && <View style={styles.badge} />}
     </SpringPressable>
   );
 }

@@ -10,6 +10,15 @@ export default createThemedStyles(({ colors, radii, touchTarget }) => ({
   },
   tint: { backgroundColor: colors.primaryTint },
   onNavy: { backgroundColor: colors.navyOverlay },
-  outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+
+  badge: {
+    position: "absolute",
+    top: 2,
+    right: 2,
+    width: 12,
+    height: 12,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onNavyGold,
+  },
   disabledIcon: { opacity: 0.35 },
 }));

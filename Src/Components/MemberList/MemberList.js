@@ -13,7 +13,7 @@ import VirtualList from "../VirtualList/VirtualList";
 import useStyles from "./MemberListStyles";
 
 /** A search field over a virtualized list. It fills its parent, which must have a bounded height. */
-export default function MemberList({ members, renderMember, header, style, ...listProps }) {
+export default function MemberList({ members, renderMember, header, ...listProps }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -25,7 +25,7 @@ export default function MemberList({ members, renderMember, header, style, ...li
   const isInSheet = useContext(IsInSheetContext);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <SearchField
         label="Search members"
         value={searchText}

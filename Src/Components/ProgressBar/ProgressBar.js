@@ -13,7 +13,6 @@ export default function ProgressBar({
   color = "primary",
   trackColor = "primaryTint",
   height = 8,
-  style,
 }) {
   const percentage = Math.min(100, Math.max(0, progress * 100));
   const filledPercentage = useSharedValue(0);
@@ -33,7 +32,7 @@ export default function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percentage)}
-      style={[shape, { backgroundColor: useColor(trackColor) }, style]}
+      style={[shape, { backgroundColor: useColor(trackColor) }]}
     >
       <Animated.View style={[shape, { backgroundColor: useColor(color) }, fillStyle]} />
     </View>

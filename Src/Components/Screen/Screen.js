@@ -21,8 +21,7 @@ export default function Screen({
   onRefresh,
   refreshing = false,
   contentStyle,
-  footerStyle,
-  style,
+
   children,
 }) {
   const styles = useStyles();
@@ -36,7 +35,7 @@ export default function Screen({
   const bottomPadding = useBottomPadding();
 
   return (
-    <View style={[styles.screen, isNavy && styles.navyScreen, style]}>
+    <View style={[styles.screen, isNavy && styles.navyScreen]}>
       {isNavy && <Gradient style={styles.gradient} />}
       {header ?? <View style={{ height: insets.top }} />}
       {scroll ? (
@@ -70,7 +69,6 @@ export default function Screen({
               !isNavy && styles.opaqueFooter,
               !isNavy && isOverflowing && styles.dividedFooter,
               { paddingBottom: bottomPadding },
-              footerStyle,
             ]}
           >
             {footer}

@@ -69,7 +69,8 @@ export default function SettingsRow({
       )}
       {onSwitchChange && (
         <Switch
-          aria-label={label}
+          // Switch does not map aria-* props to the native view.
+          accessibilityLabel={label}
           value={switchValue}
           onValueChange={onSwitchChange}
           disabled={disabled}

@@ -4,10 +4,12 @@ import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../../Theme/theme";
+import { useAnnouncement } from "../../Utils/useAnnouncement";
 import { useBackHandler } from "../../Utils/useBackHandler";
 import AppText from "../AppText/AppText";
 import IconButton from "../IconButton/IconButton";
 import IsInSheetContext from "./IsInSheetContext";
+import { useSheetRegistration } from "./SheetProvider";
 import useStyles from "./SheetStyles";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -48,6 +50,8 @@ export default function Sheet({ visible, onClose, title, fullHeight = false, chi
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   useBackHandler(visible, onClose);
+  useSheetRegistration(visible);
+  useAnnouncement(visible ? title : null);
 
   useEffect(() => {
     if (visible === isPresentedRef.current) return;

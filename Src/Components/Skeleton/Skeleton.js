@@ -13,9 +13,8 @@ const PULSE_DURATION_MS = 800;
 export default function Skeleton({
   width = "100%",
   height = 12,
-  radius = height / 2,
+
   color = "primaryTint",
-  style,
 }) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -27,8 +26,7 @@ export default function Skeleton({
   return (
     <Animated.View
       style={[
-        { width, height, borderRadius: radius, backgroundColor: useColor(color) },
-        style,
+        { width, height, borderRadius: height / 2, backgroundColor: useColor(color) },
         pulseStyle,
       ]}
     />

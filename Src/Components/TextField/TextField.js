@@ -19,6 +19,7 @@ export default function TextField({
   hint,
   counter,
   multiline = false,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -65,6 +66,8 @@ export default function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? "dark" : "light"}
           maxFontSizeMultiplier={2}
+          // Pasted text can hold tabs, which are invisible and which the server rejects.
+          onChangeText={(text) => onChangeText(text.replaceAll("\t", " "))}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[

@@ -16,10 +16,10 @@ const SLIDE_IN = FadeInUp.duration(220);
 
 const ToastContext = createContext(null);
 
-/** A toast with no `onPress` lets touches through to the header beneath it. */
+/** Sits below the header's buttons. With no `onPress`, it lets touches through. */
 function Toast({ message, title, icon, tone = "success", onPress, onDismiss }) {
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { spacing, touchTarget } = useTheme();
   const insets = useSafeAreaInsets();
   const Container = onPress ? Pressable : View;
   useAnnouncement(title ? `${title}. ${message}` : message);
@@ -32,7 +32,11 @@ function Toast({ message, title, icon, tone = "success", onPress, onDismiss }) {
   return (
     <Animated.View
       entering={SLIDE_IN}
-      style={[styles.position, { top: insets.top + spacing.sm }, !onPress && styles.passThrough]}
+      style={[
+        styles.position,
+        { top: insets.top + touchTarget + spacing.md },
+        !onPress && styles.passThrough,
+      ]}
     >
       <View style={styles.toast}>
         <Container

@@ -55,6 +55,7 @@ export function useFeed({ groupId, direction, userId, searchText }) {
     error: query.isFetchNextPageError ? undefined : screenQuery.error,
     gifts: gifts ?? [],
     isFiltered,
+    isFetching,
     isLoadingMore: query.isFetchingNextPage,
     isNextPageError: query.isFetchNextPageError,
     loadMore,

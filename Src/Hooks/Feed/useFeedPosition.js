@@ -2,6 +2,8 @@ import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 
 const SCROLL_THRESHOLD = 100;
 
+const getCreationTime = (gift) => (gift ? Date.parse(gift.createdAt) : 0);
+
 /**
  * While the list is scrolled down, gifts newer than its first row are held back, so that no row
  * moves; `hasNewGifts` then says that some are waiting.
@@ -22,7 +24,19 @@ export function useFeedPosition({ feed, latestGift, viewerId }) {
     [gifts, heldCount],
   );
   const isFeedStale =
-    !feed.isFiltered && Date.parse(latestGift?.createdAt) > Date.parse(gifts[0]?.createdAt);
+    !feed.isFiltered &&
+    feed.data !== undefined &&
+    getCreationTime(latestGift) > getCreationTime(gifts[0]);
+  const needsRefetch = isFeedStale && !isScrolled && !feed.isFetching && !feed.isOffline;
+
+  // A gift that commits between a refetch and the socket's connection raises no event. One attempt
+  // per gift, so that a failure cannot loop.
+  const refetchedForRef = useRef(null);
+  useEffect(() => {
+    if (!needsRefetch || refetchedForRef.current === latestGift.createdAt) return;
+    refetchedForRef.current = latestGift.createdAt;
+    feed.retry();
+  }, [feed, latestGift, needsRefetch]);
 
   const scrollToTop = useCallback(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: true }),

@@ -51,6 +51,9 @@ export function useGiftSubmission({ isEnabled }) {
     const outcome = await dispatch(thunk);
     if (outcome.receipt) {
       setReceipt(outcome.receipt);
+      if (!navigation.isFocused()) {
+        showToast(`Reference ${outcome.receipt.gifts[0].ref}`, { title: "Thanks sent" });
+      }
       return;
     }
     isLockedRef.current = false;

@@ -12,7 +12,7 @@ const SUGGESTION_COUNT = 12;
 
 /** The recipient picker's state. Without `allowsSeveral`, only the first selection counts. */
 export function useRecipients({ groupId, initialUserId, allowsSeveral }) {
-  const viewerId = useMe()?.id;
+  const { id: viewerId, blockedUserIds } = useMe() ?? {};
   const { haptics } = useAdapters();
   const { showToast } = useToast();
   const query = useScreenQuery(useGetMembersQuery(groupId));
@@ -29,8 +29,11 @@ export function useRecipients({ groupId, initialUserId, allowsSeveral }) {
     userIds.flatMap((id) => members.find(({ userId }) => userId === id) ?? []);
   const selected = findMembers(selectedIds).slice(0, allowsSeveral ? undefined : 1);
   const recentMembers = useMemo(
-    () => sortByLastThanked(members).slice(0, SUGGESTION_COUNT),
-    [members],
+    () =>
+      sortByLastThanked(members)
+        .filter(({ userId }) => !blockedUserIds?.includes(userId))
+        .slice(0, SUGGESTION_COUNT),
+    [blockedUserIds, members],
   );
   const suggestions = [...new Set([...findMembers(pinnedIds), ...recentMembers])];
 
@@ -56,6 +59,10 @@ export function useRecipients({ groupId, initialUserId, allowsSeveral }) {
     selected,
     allowsSeveral,
     toggle,
+    select(userIds) {
+      setSelectedIds(userIds);
+      setPinnedIds(userIds);
+    },
     hasSelectionLeft:
       query.data !== undefined && findMembers(selectedIds).length < selectedIds.length,
   };

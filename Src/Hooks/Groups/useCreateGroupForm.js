@@ -33,7 +33,7 @@ export function useCreateGroupForm(onCreated) {
     async save(name) {
       const group =
         (await findCommittedGroup(name)) ?? (await createGroup({ name, timeZone }).unwrap());
-      dispatch(upsertCachedGroup(group));
+      await dispatch(upsertCachedGroup(group));
       onCreated(group);
     },
   });

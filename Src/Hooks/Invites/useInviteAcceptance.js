@@ -1,31 +1,46 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 
 import { useToast } from "../../Components/Toast/Toast";
 import { useAcceptInviteMutation } from "../../Services/inviteService";
+import { useGroup } from "../Groups/useGroup";
 import { usePendingLinkCleanup } from "../Links/usePendingLink";
 import { useIsOnline } from "../Shared/useIsOnline";
 
 const REFUSAL_STATUSES = [403, 404, 409];
 
-/** Accepts the invite as soon as the device is online, then replaces the screen with its group. */
+/**
+ * Accepts the invite as soon as the device is online, then replaces the screen with its group.
+ * A link with `joinedGroupId` was redeemed before and may be the system's replay, so it joins a
+ * non-member only after `confirmRejoin`.
+ */
 export function useInviteAcceptance(link) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
   const [acceptInvite, { data: group, error }] = useAcceptInviteMutation();
   const isRefused = REFUSAL_STATUSES.includes(error?.status);
+  const joinedGroupQuery = useGroup(link.joinedGroupId);
+  const [isRejoinConfirmed, setIsRejoinConfirmed] = useState(false);
+  const canAccept = Boolean(!link.joinedGroupId || joinedGroupQuery.group || isRejoinConfirmed);
   usePendingLinkCleanup(isRefused);
 
   useEffect(() => {
-    if (isOnline) acceptInvite(link.token);
-  }, [acceptInvite, isOnline, link]);
+    if (isOnline && canAccept) acceptInvite(link.token);
+  }, [acceptInvite, canAccept, isOnline, link]);
 
   useEffect(() => {
-    if (!group) return;
+    if (!group || !isFocused) return;
     showToast(`You’re in ${group.name}`);
     navigation.replace("GroupFeed", { groupId: group.id });
-  }, [group, navigation, showToast]);
+  }, [group, isFocused, navigation, showToast]);
 
-  return { error, isRefused, retry: () => acceptInvite(link.token) };
+  return {
+    error,
+    isRefused,
+    needsConfirmation: !canAccept && !joinedGroupQuery.isLoading,
+    confirmRejoin: () => setIsRejoinConfirmed(true),
+    retry: () => acceptInvite(link.token),
+  };
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useGetMembersQuery } from "../../Services/memberService";
@@ -22,6 +22,7 @@ function getOutcome({ data, error, cachedAt }, userId, openedAt) {
  */
 export function useGiveLink({ groupId, userId }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isOwnCard = useMe().id === userId;
   const [openedAt] = useState(Date.now);
   const query = useScreenQuery(
@@ -31,8 +32,8 @@ export function useGiveLink({ groupId, userId }) {
   usePendingLinkCleanup(outcome !== null);
 
   useEffect(() => {
-    if (outcome === "give") navigation.replace("Give", { groupId, toUserId: userId });
-  }, [groupId, navigation, outcome, userId]);
+    if (isFocused && outcome === "give") navigation.replace("Give", { groupId, toUserId: userId });
+  }, [groupId, isFocused, navigation, outcome, userId]);
 
   return { outcome, query };
 }

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { useToast } from "../../Components/Toast/Toast";
 import { notificationHandled, selectPendingNotification } from "../../Store/notificationSlice";
+import { removeBlankLines } from "../../Utils/text";
 
 const REQUEST_DIRECTIONS = { request_received: "incoming", request_declined: "outgoing" };
 
@@ -30,6 +31,12 @@ export function usePendingNotification() {
     const { title, message, data, isTapped } = notification;
     const handleOpen = () => openNotification(navigation, data);
     if (isTapped) handleOpen();
-    else showToast(message, { title, tone: "info", onPress: handleOpen });
+    else
+      showToast(removeBlankLines(message ?? ""), {
+        title,
+        tone: "info",
+        icon: data.kind === "gift_received" ? "gift-outline" : "inbox-arrow-down-outline",
+        onPress: handleOpen,
+      });
   }, [dispatch, navigation, notification, showToast]);
 }

@@ -1,9 +1,11 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { useCancelRequestMutation, useDeclineRequestMutation } from "../../Services/requestService";
 import { formatAmount } from "../../Utils/amounts";
 import { useAction } from "../Shared/useAction";
 import { useConfirmation } from "../Shared/useConfirmation";
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function useRequestActions() {
   const [runAction] = useAction();
@@ -12,11 +14,21 @@ export function useRequestActions() {
   const { confirm, dialogProps } = useConfirmation();
   const [pendingRequestIds, setPendingRequestIds] = useState([]);
 
+  const lastDeclineTimeRef = useRef(0);
+
   async function declineRequest(request) {
+    // The next card moves under the finger as soon as a declined one leaves the list.
+    if (Math.abs(Date.now() - lastDeclineTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
     setPendingRequestIds((ids) => [...ids, request.id]);
-    await runAction(() => sendDecline(request.id).unwrap(), {
-      successMessage: `You declined ${request.counterpartName}’s request`,
-    });
+    await runAction(
+      async () => {
+        await sendDecline(request.id).unwrap();
+        lastDeclineTimeRef.current = Date.now();
+      },
+      {
+        successMessage: `You declined ${request.counterpartName}’s request`,
+      },
+    );
     setPendingRequestIds((ids) => ids.filter((id) => id !== request.id));
   }
 

@@ -10,7 +10,10 @@ export function useUnlock() {
   const dispatch = useDispatch();
   const capability = useBiometricCapability();
   const [promptResult, setPromptResult] = useState("pending");
-  const showPrompt = useCallback(() => dispatch(unlockApp()).then(setPromptResult), [dispatch]);
+  const showPrompt = useCallback(
+    () => dispatch(unlockApp()).then(setPromptResult, () => setPromptResult("failed")),
+    [dispatch],
+  );
 
   useEffect(() => {
     showPrompt();

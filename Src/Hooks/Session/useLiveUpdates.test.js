@@ -169,6 +169,26 @@ describe("connection", () => {
     expect(await screen.findByText(NEW_REASON)).toBeOnTheScreen();
   });
 
+  test("a gift that only the group list reports is fetched into the feed", async () => {
+    const { ann, bo, group, priya } = await openFeed();
+    server.addGift({ group, fromUser: bo, toUser: priya, reason: NEW_REASON });
+
+    server.events.publish([ann.id], { type: "group_changed", groupId: group.id });
+
+    expect(await screen.findByText(NEW_REASON)).toBeOnTheScreen();
+  });
+
+  test("a connection that returned in the background is detected in the foreground", async () => {
+    const { app } = await openFeed();
+    app.setIsOnline(false);
+    app.changeAppState("background");
+    app.adapters.network.isOnline = true;
+
+    app.changeAppState("active");
+
+    expect(await screen.findByRole("button", { name: "Give" })).toBeEnabled();
+  });
+
   test("the socket closes in the background and reopens in the foreground", async () => {
     const { app } = await openFeed();
 

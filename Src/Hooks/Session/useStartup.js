@@ -19,9 +19,14 @@ export function useStartup() {
   useEffect(
     () =>
       appState.subscribe((state) => {
-        dispatch(state === "active" ? refetchRequested() : flushPersistedState());
+        if (state === "active") {
+          network.refresh();
+          dispatch(refetchRequested());
+        } else {
+          dispatch(flushPersistedState());
+        }
       }),
-    [appState, dispatch],
+    [appState, dispatch, network],
   );
 
   return useSelector(selectIsSessionRestored);

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { createFakeAdapters } from "../../../dev/Fakes/createFakeAdapters";
 import { enterCode, requestCode, signIn } from "../../../dev/Testing/accountActions";
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, typeText } from "../../../dev/Testing/screenActions";
@@ -193,4 +194,13 @@ describe("DisplayName", () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(server.getCalls("PATCH /me")).toEqual([]);
   });
+});
+
+test("an unreadable secure storage starts the app at the email form", async () => {
+  const adapters = createFakeAdapters();
+  jest.spyOn(adapters.secureStorage, "getItem").mockRejectedValue(new Error("Could not decrypt"));
+
+  await renderApp({ adapters });
+
+  expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import axios from "axios";
 
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, typeText } from "../../../dev/Testing/screenActions";
@@ -57,6 +58,19 @@ describe("photo", () => {
     expect(server.getCalls("PUT /me/photo")[0].rawBody.toString()).toContain("photo bytes");
   });
 
+  test("has a 60 s upload timeout", async () => {
+    const requestSpy = jest.spyOn(axios.Axios.prototype, "request");
+    const { photoPicker } = await renderEditProfile();
+    photoPicker.file = PHOTO;
+
+    await pressButton("Add a photo");
+
+    await screen.findByText("Photo updated");
+    expect(requestSpy).toHaveBeenCalledWith(
+      expect.objectContaining({ url: "/me/photo", timeout: 60_000 }),
+    );
+  });
+
   test("is not uploaded when the picker is cancelled", async () => {
     const { photoPicker } = await renderEditProfile();
     await pressButton("Add a photo");
@@ -111,10 +125,11 @@ describe("photo", () => {
     expect(await screen.findByText(/That photo couldn’t be opened/)).toBeOnTheScreen();
   });
 
-  test("is removed", async () => {
+  test("is removed after a confirmation", async () => {
     const { user } = await renderEditProfile({ photoUrl: "https://nods.example.com/photos/1" });
 
     await pressButton("Remove photo");
+    await pressButton("Remove");
 
     expect(await screen.findByRole("button", { name: "Add a photo" })).toBeOnTheScreen();
     expect(user.photoUrl).toBeNull();

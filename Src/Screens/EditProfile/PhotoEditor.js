@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Avatar from "../../Components/Avatar/Avatar";
 import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
+import Dialog from "../../Components/Dialog/Dialog";
 import Notice from "../../Components/Notice/Notice";
 import { useProfilePhoto } from "../../Hooks/Account/useProfilePhoto";
 import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
@@ -12,7 +13,7 @@ import useStyles from "./EditProfileStyles";
 export default function PhotoEditor({ me }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { isUploading, isRemoving, failure, choosePhoto, removePhoto } = useProfilePhoto();
+  const { isUploading, failure, choosePhoto, confirmRemoval, dialogProps } = useProfilePhoto();
 
   return (
     <Card style={styles.photoCard}>
@@ -24,16 +25,16 @@ export default function PhotoEditor({ me }) {
           icon="image-outline"
           label={me.photoUrl ? "Change photo" : "Add a photo"}
           loading={isUploading}
-          disabled={isRemoving}
+
           onPress={choosePhoto}
         />
         {me.photoUrl && (
           <Button
             variant="destructiveText"
             label="Remove photo"
-            loading={isRemoving}
+
             disabled={!isOnline || isUploading}
-            onPress={removePhoto}
+            onPress={confirmRemoval}
           />
         )}
       </View>
@@ -44,6 +45,7 @@ export default function PhotoEditor({ me }) {
           onAction={failure.retry}
         />
       )}
+      <Dialog {...dialogProps} />
     </Card>
   );
 }

@@ -21,7 +21,7 @@ import { useAdapters } from "../../Hooks/Shared/useAdapters";
 import { formatAmount } from "../../Utils/amounts";
 import { formatDateTime } from "../../Utils/dates";
 import { canAddGift, formatShareText } from "../../Utils/gifts";
-import { getFirstName } from "../../Utils/names";
+import { getShortName } from "../../Utils/names";
 import OnlineButton from "../Shared/OnlineButton/OnlineButton";
 import useStyles from "./GiftDetailsStyles";
 import Reactors from "./Reactors";
@@ -66,7 +66,7 @@ function LoadedGift({ query, navigation }) {
     <OnlineButton
       variant="gold"
       icon="gift-outline"
-      label={`Add yours for ${getFirstName(gift.toUser.displayName)}`}
+      label={`Add yours for ${getShortName(gift.toUser, { sharedFirstNames: group?.sharedFirstNames })}`}
       onPress={() => onAddYours(gift)}
     />
   );

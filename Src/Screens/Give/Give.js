@@ -99,7 +99,7 @@ function GiveForm({ onClose, ...formOptions }) {
   );
 
   if (submission.unconfirmedSubmission) {
-    return <UnconfirmedGift header={header} submission={submission} isOnline={form.isOnline} />;
+    return <UnconfirmedGift onClose={onClose} submission={submission} isOnline={form.isOnline} />;
   }
 
   return (

@@ -1,42 +1,18 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
-import { pressButton, typeText, waitForRoute } from "../../../dev/Testing/screenActions";
-
-let ann, bo, priya, group;
-
-beforeEach(() => {
-  ({ ann, bo, priya, group } = seedGroup());
-  server.getMembership(group, ann).givingBalance = 40;
-});
-
-const openGive = (params) =>
-  renderApp({ user: ann, route: "Give", params: { groupId: group.id, ...params } });
-const getGivingBalance = () => server.getMembership(group, ann).givingBalance;
-const findButton = (name) => screen.findByRole("button", { name });
-
-async function toggleRecipient(name) {
-  fireEvent.press(await screen.findByRole("checkbox", { name }));
-}
-
-async function fillForm({
-  names = ["Bo Lindqvist"],
-  amount = 25,
-  reason = "Covered my shift",
-  ...params
-} = {}) {
-  const app = await openGive(params);
-  for (const name of names) await toggleRecipient(name);
-  await typeText("Amount", String(amount));
-  await typeText("What for?", reason);
-  return app;
-}
-
-async function confirmGift() {
-  const app = await fillForm();
-  await pressButton("Give 25N to Bo");
-  return app;
-}
+import {
+  ann,
+  bo,
+  confirmGift,
+  fillForm,
+  findButton,
+  group,
+  openGive,
+  priya,
+  toggleRecipient,
+} from "../../../dev/Testing/giveFixture";
+import { server } from "../../../dev/Testing/renderApp";
+import { pressButton, waitForRoute } from "../../../dev/Testing/screenActions";
 
 describe("gift", () => {
   test("the receipt shows the reference, the balance left and the points", async () => {
@@ -104,6 +80,32 @@ describe("gift", () => {
     expect(await screen.findByText("Not enough Nods to give")).toBeOnTheScreen();
   });
 
+  test("a gift that succeeds after Give was closed is confirmed in a toast", async () => {
+    const delay = server.delay("POST /gifts");
+    const app = await confirmGift();
+    await pressButton("Close");
+    await waitForRoute(app, "Groups");
+
+    delay.release();
+
+    await screen.findByText("Thanks sent");
+    expect(screen.getByText(`Reference ${server.state.gifts[0].ref}`)).toBeOnTheScreen();
+  });
+
+  test("the receipt replaces Give, not a screen that opened over it", async () => {
+    const delay = server.delay("POST /gifts");
+    const app = await confirmGift();
+    await app.navigate("BlockedMembers");
+    delay.release();
+    await waitFor(() => expect(server.state.gifts).toHaveLength(1));
+    await app.waitForIdle();
+    expect(app.getCurrentRoute().name).toBe("BlockedMembers");
+
+    await pressButton("Back");
+
+    await waitForRoute(app, "Receipt");
+  });
+
   test("a typed reason does not keep Give open once the viewer is removed", async () => {
     const app = await fillForm();
     await app.waitForSocket();
@@ -136,6 +138,31 @@ describe("gift", () => {
 
     expect(await screen.findAllByLabelText(/^Copy reference/)).toHaveLength(2);
     expect(server.getCalls("POST /gifts/batch")[0].body.toUserIds).toEqual([bo.id, priya.id]);
+  });
+
+  test("an untouched amount follows what the balance allows for each recipient", async () => {
+    server.getMembership(group, ann).givingBalance = 15;
+    await openGive();
+
+    await toggleRecipient("Bo Lindqvist");
+    await toggleRecipient("Priya Shah");
+
+    expect(await findButton("Give 7N each to 2 people")).toBeOnTheScreen();
+  });
+
+  test("a pasted tab becomes a space", async () => {
+    await fillForm({ reason: "Covered\tmy shift" });
+
+    expect(screen.getByLabelText("What for?").props.value).toBe("Covered my shift");
+  });
+
+  test("the receipt offers no other gift once the balance is 0", async () => {
+    await fillForm({ amount: 40 });
+
+    await pressButton("Give 40N to Bo");
+
+    await screen.findByLabelText("Left to give 0N");
+    expect(screen.queryByText("Thank someone else")).toBeNull();
   });
 
   test("a suggested tag is appended to the reason", async () => {
@@ -177,6 +204,15 @@ describe("recipient picker", () => {
     ]);
   });
 
+  test("does not suggest a blocked member", async () => {
+    ann.blockedUserIds = [priya.id];
+
+    await openGive();
+
+    await screen.findByRole("checkbox", { name: "Bo Lindqvist" });
+    expect(screen.queryByLabelText("Priya Shah")).toBeNull();
+  });
+
   test("search finds one of 500 members, ignoring case and accents", async () => {
     addMembers(496);
     server.addMember(group, server.addUser({ displayName: "Zoë Müller" }));
@@ -202,119 +238,5 @@ describe("recipient picker", () => {
 
     expect(await screen.findByText("You can thank up to 20 people at once.")).toBeOnTheScreen();
     expect(screen.getByText("Done · 20 selected")).toBeOnTheScreen();
-  });
-});
-
-describe("unknown outcome", () => {
-  test("a timeout offers Retry, which reuses the idempotency key", async () => {
-    server.drop("GET /gifts");
-    const delay = server.delay("POST /gifts", { afterCommit: true, count: 1 });
-    const app = await confirmGift();
-    await app.expireTimeout(delay);
-
-    await pressButton("Retry");
-
-    await screen.findByText("Thanks sent");
-    const [firstKey, secondKey] = server
-      .getCalls("POST /gifts")
-      .map(({ headers }) => headers["idempotency-key"]);
-    expect(secondKey).toBe(firstKey);
-    expect(getGivingBalance()).toBe(15);
-  });
-
-  test("a dropped response is resolved by a lookup, with no second send", async () => {
-    server.drop("POST /gifts", { afterCommit: true });
-
-    await confirmGift();
-
-    await screen.findByText("Thanks sent");
-    expect(server.getCalls("POST /gifts")).toHaveLength(1);
-  });
-
-  test("after a crash during the send, Give shows the receipt of the committed gift", async () => {
-    server.delay("POST /gifts", { afterCommit: true });
-    const app = await confirmGift();
-    await waitFor(() => expect(server.state.gifts).toHaveLength(1));
-
-    await app.restart({ isCrash: true });
-    await pressButton("Give in Harbour Café");
-
-    expect(await screen.findByText(server.state.gifts[0].ref)).toBeOnTheScreen();
-    expect(server.getCalls("POST /gifts")).toHaveLength(1);
-  });
-
-  test("Discard of an uncommitted gift returns to the filled form", async () => {
-    server.drop("POST /gifts");
-    await confirmGift();
-
-    await pressButton("Discard");
-
-    expect(await screen.findByLabelText("What for?")).toHaveDisplayValue("Covered my shift");
-    expect(getGivingBalance()).toBe(40);
-  });
-
-  test("Discard keeps the submission while the lookup fails", async () => {
-    server.drop("POST /gifts");
-    server.refuse("GET /gifts", { detail: "Nods is unavailable." });
-    await confirmGift();
-
-    await pressButton("Discard");
-
-    await screen.findByText("Nods is unavailable.");
-    expect(screen.getByText("We couldn’t confirm this gift")).toBeOnTheScreen();
-  });
-
-  test("a rate-limited Retry keeps the submission", async () => {
-    server.drop("POST /gifts", { count: 1 });
-    server.refuse("POST /gifts", { status: 429, code: "too_many_writes", detail: "Slow down." });
-    await confirmGift();
-
-    await pressButton("Retry");
-
-    await screen.findByText("Slow down.");
-    expect(screen.getByText("We couldn’t confirm this gift")).toBeOnTheScreen();
-  });
-});
-
-describe("request and pay", () => {
-  test("a request may exceed the asker's balance", async () => {
-    const app = await fillForm({ mode: "request", amount: 90 });
-
-    await pressButton("Request 90N from Bo");
-
-    await waitForRoute(app, "Requests", { direction: "outgoing" });
-    expect(server.state.requests).toMatchObject([{ toUserId: bo.id, amount: 90 }]);
-  });
-
-  test("request mode keeps one recipient", async () => {
-    await fillForm({ mode: "request", names: ["Bo Lindqvist", "Priya Shah"] });
-
-    expect(await findButton("Request 25N from Priya")).toBeEnabled();
-  });
-
-  test("pay fixes the amount and sends the edited reason", async () => {
-    const request = server.addRequest({ group, fromUser: bo, toUser: ann });
-    await openGive({ requestId: request.id });
-    await typeText("What for?", "Descaled it twice");
-    expect(screen.queryByLabelText("Amount")).toBeNull();
-
-    await pressButton("Pay 10N to Bo");
-
-    await screen.findByText("Thanks sent");
-    expect(server.state.gifts).toMatchObject([
-      { requestId: request.id, reason: "Descaled it twice" },
-    ]);
-  });
-
-  test("a request cancelled while Pay is open disables confirm", async () => {
-    const request = server.addRequest({ group, fromUser: bo, toUser: ann });
-    const app = await openGive({ requestId: request.id });
-    await app.waitForSocket();
-    await findButton("Pay 10N to Bo");
-
-    server.callAs(bo, `POST /requests/${request.id}/cancel`);
-
-    expect(await screen.findByText("This request was cancelled.")).toBeOnTheScreen();
-    expect(await findButton("Pay 10N to Bo")).toBeDisabled();
   });
 });

@@ -5,17 +5,20 @@ import AppText from "../../Components/AppText/AppText";
 import AvatarStack from "../../Components/AvatarStack/AvatarStack";
 import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
+import Header from "../../Components/Header/Header";
 import IconDisc from "../../Components/IconDisc/IconDisc";
 import Notice from "../../Components/Notice/Notice";
 import Screen from "../../Components/Screen/Screen";
+import { useGroup } from "../../Hooks/Groups/useGroup";
 import { getErrorMessage } from "../../Utils/errors";
 import { describeRecipients } from "../../Utils/giveRules";
 import useStyles from "./GiveStyles";
 
-export default function UnconfirmedGift({ header, submission, isOnline }) {
+export default function UnconfirmedGift({ submission, isOnline, onClose }) {
   const styles = useStyles();
   const { unconfirmedSubmission, activity, error, retry, discard } = submission;
-  const { recipients, amount, reason } = unconfirmedSubmission;
+  const { groupId, recipients, amount, reason } = unconfirmedSubmission;
+  const { group } = useGroup(groupId);
 
   const footer = (
     <>
@@ -39,7 +42,11 @@ export default function UnconfirmedGift({ header, submission, isOnline }) {
   );
 
   return (
-    <Screen header={header} footer={footer} centered>
+    <Screen
+      header={<Header title="Give" subtitle={group?.name} onClose={onClose} />}
+      footer={footer}
+      centered
+    >
       <IconDisc icon="timer-sand" size={88} tone="gold" style={styles.unconfirmedIcon} />
       <AppText role="heading" variant="heading" align="center">
         We couldn’t confirm this gift
@@ -51,7 +58,7 @@ export default function UnconfirmedGift({ header, submission, isOnline }) {
         <View style={styles.row}>
           <AvatarStack people={recipients.slice(0, 2)} size={38} />
           <AppText variant="label" style={styles.flexible}>
-            To {describeRecipients(recipients)}
+            To {describeRecipients(recipients, group?.sharedFirstNames)}
           </AppText>
           <AmountBadge amount={amount} />
         </View>

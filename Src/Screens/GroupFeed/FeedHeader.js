@@ -85,6 +85,12 @@ export default function FeedHeader({
       <IconButton
         icon="cog-outline"
         label="Group settings"
+        hasBadge={group.openReportCount > 0}
+        accessibilityHint={
+          group.openReportCount > 0
+            ? `${formatCount(group.openReportCount, "report")} to review`
+            : undefined
+        }
         variant="onNavy"
         onPress={() => onOpenScreen("GroupSettings")}
       />

@@ -38,12 +38,6 @@ async function openFeed() {
   return app;
 }
 
-function waitForIdle(app) {
-  const listStatuses = () =>
-    Object.values(app.getStore().getState().api.queries).map(({ status }) => status);
-  return waitFor(() => expect(listStatuses()).not.toContain("pending"));
-}
-
 const getLoadedGifts = (app) =>
   app
     .getStore()
@@ -133,7 +127,7 @@ describe("loading", () => {
     const gift = addGift();
     const fault = server.drop(FEED_ROUTE);
     const app = await openFeed();
-    await waitForIdle(app);
+    await app.waitForIdle();
     await screen.findByText("Can’t reach Nods");
     fault.clear();
 
@@ -143,7 +137,8 @@ describe("loading", () => {
   });
 
   test("pull to refresh loads a new gift", async () => {
-    await waitForIdle(await openFeed());
+    const app = await openFeed();
+    await app.waitForIdle();
     const gift = addGift();
 
     pullToRefresh();
@@ -153,7 +148,8 @@ describe("loading", () => {
 
   test("a failed refresh keeps the rows", async () => {
     const gift = addGift();
-    await waitForIdle(await openFeed());
+    const app = await openFeed();
+    await app.waitForIdle();
     server.refuse(FEED_ROUTE, { detail: "Nods is unavailable." });
 
     pullToRefresh();
@@ -165,7 +161,7 @@ describe("loading", () => {
   test("gifts that arrive while the second page loads leave no repeat and no gap", async () => {
     addNumberedGifts(35);
     const app = await openFeed();
-    await waitForIdle(app);
+    await app.waitForIdle();
     const delay = server.delay(FEED_ROUTE);
     fireEvent(screen.getByTestId("feed-list"), "endReached");
     ["New one", "New two", "New three"].forEach(giveAsBo);
@@ -180,20 +176,21 @@ describe("loading", () => {
   test("returning to the foreground keeps the pages already loaded", async () => {
     addNumberedGifts(35);
     const app = await openFeed();
-    await waitForIdle(app);
+    await app.waitForIdle();
     fireEvent(screen.getByTestId("feed-list"), "endReached");
     await waitFor(() => expect(getLoadedGifts(app)).toHaveLength(35));
 
     app.changeAppState("background");
     app.changeAppState("active");
-    await waitForIdle(app);
+    await app.waitForIdle();
 
     expect(getLoadedGifts(app)).toHaveLength(35);
   });
 
   test("a gift that arrives while scrolled down waits behind the New thanks pill", async () => {
     addNumberedGifts(20);
-    await waitForIdle(await openFeed());
+    const app = await openFeed();
+    await app.waitForIdle();
     scrollTo(150);
 
     giveAsBo("Made the tea");
@@ -285,7 +282,7 @@ describe("reactions", () => {
     gifts[2].reactions = [{ emoji: "👏", userId: bo.id }];
     const app = await openFeed();
     await screen.findByText("Gift 1");
-    await waitForIdle(app);
+    await app.waitForIdle();
     formatRelativeTime.mockClear();
 
     await pressCheckbox("👏 1");

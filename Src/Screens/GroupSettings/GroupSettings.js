@@ -1,5 +1,6 @@
 import Header from "../../Components/Header/Header";
 import OfflineBanner from "../../Components/OfflineBanner/OfflineBanner";
+import RowGroup from "../../Components/RowGroup/RowGroup";
 import Screen from "../../Components/Screen/Screen";
 import { useGroupInvites, useGroupMembers } from "../../Hooks/Groups/useGroupQueries";
 import { withGroup } from "../Shared/withGroup";
@@ -7,6 +8,7 @@ import DetailsSection from "./DetailsSection";
 import ExitSection from "./ExitSection";
 import InvitesSection from "./InvitesSection";
 import MembersSection from "./MembersSection";
+import ReportsRow from "./ReportsRow";
 import ToolsSection from "./ToolsSection";
 
 function GroupSettings({ navigation, group }) {
@@ -25,6 +27,11 @@ function GroupSettings({ navigation, group }) {
       refreshing={membersQuery.isRefreshing || invitesQuery.isRefreshing}
     >
       {membersQuery.isOffline && <OfflineBanner />}
+      {group.openReportCount > 0 && (
+        <RowGroup>
+          <ReportsRow group={group} />
+        </RowGroup>
+      )}
       <DetailsSection group={group} />
       <MembersSection group={group} query={membersQuery} />
       <InvitesSection group={group} query={invitesQuery} />

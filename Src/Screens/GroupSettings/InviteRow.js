@@ -5,7 +5,9 @@ import Button from "../../Components/Button/Button";
 import Dialog from "../../Components/Dialog/Dialog";
 import { useInviteActions } from "../../Hooks/Invites/useInviteActions";
 import { useMe } from "../../Hooks/Shared/useMe";
+import { formatDateTime } from "../../Utils/dates";
 import { formatInviteName, formatInviteStatus } from "../../Utils/invites";
+import { getFirstName } from "../../Utils/names";
 import { canInvite } from "../../Utils/permissions";
 import useStyles from "./GroupSettingsStyles";
 
@@ -27,6 +29,11 @@ export default function InviteRow({ group, invite }) {
         <AppText variant="caption" color="textSecondary">
           {formatInviteStatus(invite)}
         </AppText>
+        {invite.reusable && (
+          <AppText variant="caption" color="textSecondary" align="left">
+            From {getFirstName(invite.invitedBy.displayName)}, {formatDateTime(invite.lastSentAt)}
+          </AppText>
+        )}
         {canResend && resendTime && (
           <AppText variant="caption" color="textSecondary">
             You can resend at {resendTime}

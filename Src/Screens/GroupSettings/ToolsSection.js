@@ -1,32 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { ActivityIndicator } from "react-native";
 
-import Badge from "../../Components/Badge/Badge";
 import RowGroup from "../../Components/RowGroup/RowGroup";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useGroupExport } from "../../Hooks/Groups/useGroupExport";
-import { useGroupReports } from "../../Hooks/Groups/useGroupQueries";
 import { useMuteSwitch } from "../../Hooks/Groups/useGroupSettings";
 import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
 import { useTheme } from "../../Theme/theme";
 import { isGroupAdmin } from "../../Utils/permissions";
-
-function ReportsRow({ groupId, onPress }) {
-  const reports = useGroupReports(groupId).data?.items ?? [];
-  const openCount = reports.filter(({ state }) => state === "open").length;
-  const countText = `${openCount} to review`;
-
-  return (
-    <SettingsRow
-      icon="flag-outline"
-      label="Reports"
-      aria-label={openCount > 0 ? `Reports, ${countText}` : "Reports"}
-      accessory={openCount > 0 && <Badge tone="error" label={countText} />}
-      onPress={onPress}
-    />
-  );
-}
+import ReportsRow from "./ReportsRow";
 
 export default function ToolsSection({ group }) {
   const navigation = useNavigation();
@@ -40,9 +23,7 @@ export default function ToolsSection({ group }) {
     <>
       <SectionTitle title="More" />
       <RowGroup>
-        {isGroupAdmin(group) && (
-          <ReportsRow groupId={group.id} onPress={() => openScreen("Reports")} />
-        )}
+        {isGroupAdmin(group) && group.openReportCount === 0 && <ReportsRow group={group} />}
         <SettingsRow icon="chart-bar" label="Recap" onPress={() => openScreen("Recap")} />
         <SettingsRow
           icon="medal-outline"
@@ -62,7 +43,9 @@ export default function ToolsSection({ group }) {
           chevron={false}
           disabled={!isOnline || isExporting}
           trailing={
-            isExporting && <ActivityIndicator aria-label="Exporting" color={colors.primary} />
+            isExporting && (
+              <ActivityIndicator accessibilityLabel="Exporting" color={colors.primary} />
+            )
           }
           onPress={exportFeed}
         />

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, typeText, waitForRoute } from "../../../dev/Testing/screenActions";
+import { api } from "../../Services/api";
 
 describe("Groups tab", () => {
   test("a card shows the member count, both balances and the latest gift", async () => {
@@ -95,6 +96,27 @@ describe("Create group", () => {
 
     await waitForRoute(app, "GroupFeed");
     expect(server.state.groups).toHaveLength(1);
+  });
+
+  test("a list that was requested before the creation does not close the new feed", async () => {
+    const app = await renderApp({ user: server.addUser(), route: "CreateGroup" });
+    await app.waitForIdle();
+    const delay = server.delay("GET /groups", { afterCommit: true, count: 1 });
+    app.getStore().dispatch(api.util.invalidateTags(["Groups"]));
+    await waitFor(() => expect(delay.clientPorts).toHaveLength(1));
+    await typeText("Group name", "Flat 4B");
+    await pressButton("Create group");
+    await waitFor(() => expect(server.state.groups).toHaveLength(1));
+    await waitFor(() =>
+      expect(Object.values(app.getStore().getState().api.mutations)).toMatchObject([
+        { status: "fulfilled" },
+      ]),
+    );
+
+    delay.release();
+
+    await app.waitForIdle();
+    await waitForRoute(app, "GroupFeed");
   });
 
   test("a server error is shown and the name is kept", async () => {

@@ -10,13 +10,28 @@ const INVALID_INVITE_CODES = ["invite_not_valid", "invite_not_found"];
 
 export default function Invite({ navigation, route }) {
   const isOnline = useIsOnline();
-  const { error, isRefused, retry } = useInviteAcceptance(route.params);
+  const { error, isRefused, needsConfirmation, confirmRejoin, retry } = useInviteAcceptance(
+    route.params,
+  );
   const exitProps = {
     actionLabel: "Go to my groups",
     onAction: () => navigation.popTo("Tabs", { screen: "Groups" }),
   };
 
   function renderContent() {
+    if (needsConfirmation) {
+      return (
+        <EmptyState
+          icon="link-variant"
+          title="Use this invite again?"
+          message="It was already used on this phone, and you’re not in its group now."
+          actionLabel="Join group"
+          onAction={confirmRejoin}
+          secondaryLabel="Not now"
+          onSecondary={exitProps.onAction}
+        />
+      );
+    }
     if (INVALID_INVITE_CODES.includes(error?.code)) {
       return (
         <EmptyState

@@ -44,6 +44,32 @@ describe("a link opened while signed in", () => {
     expect(server.getCalls(ACCEPT_ROUTE)).toHaveLength(1);
   });
 
+  test("opens the group again when the initial URL is repeated", async () => {
+    const { sam, group, url } = seedInvite();
+    const app = await launchWithLink(url, sam);
+    await waitForRoute(app, "GroupFeed");
+
+    await app.restart();
+
+    await waitForRoute(app, "GroupFeed", { groupId: group.id });
+  });
+
+  test("asks before a repeated initial URL rejoins a group that the user left", async () => {
+    const { sam, group, url } = seedInvite({ reusable: true });
+    const app = await launchWithLink(url, sam);
+    await waitForRoute(app, "GroupFeed");
+    await app.waitForSocket();
+    server.callAs(sam, `DELETE /groups/${group.id}/members/${sam.id}`);
+    await waitForRoute(app, "Groups");
+
+    await app.restart();
+
+    await screen.findByText("Use this invite again?");
+    expect(server.getCalls(ACCEPT_ROUTE)).toHaveLength(1);
+    await pressButton("Join group");
+    await waitForRoute(app, "GroupFeed", { groupId: group.id });
+  });
+
   test("opens the group for a current member, even when cancelled", async () => {
     const { bo, group, url } = seedInvite({ state: "cancelled" });
 

@@ -90,3 +90,12 @@ test("a failed load shows the server's reason and Retry", async () => {
   expect(await screen.findByText("Try again soon.")).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
+
+test("a member who gave nothing has no rank", async () => {
+  const { ann, bo, group } = seedGroup({ leaderboardOn: true });
+  server.addGift({ group, fromUser: ann, toUser: bo });
+
+  await renderApp({ user: ann, route: "Leaderboard", params: { groupId: group.id } });
+
+  expect(await screen.findByLabelText("Unranked, Bo Lindqvist, 0N given")).toBeOnTheScreen();
+});

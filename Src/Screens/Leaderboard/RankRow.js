@@ -19,7 +19,7 @@ export default function RankRow({ entry, topAmount, onPress }) {
       style={styles.row}
     >
       <AppText variant="label" color="textSecondary" align="center" style={styles.rank}>
-        {entry.rank}
+        {entry.amount > 0 ? entry.rank : "–"}
       </AppText>
       <Avatar person={entry} size={34} />
       <View style={styles.rowBody}>

@@ -8,6 +8,7 @@ import { useCopyReference } from "../../Hooks/Feed/useCopyReference";
 import { useGroup } from "../../Hooks/Groups/useGroup";
 import { formatAmount } from "../../Utils/amounts";
 import { getShortName } from "../../Utils/names";
+import { removeBlankLines } from "../../Utils/text";
 import { useAnnouncement } from "../../Utils/useAnnouncement";
 import useStyles from "./ReceiptStyles";
 
@@ -34,22 +35,25 @@ export default function Receipt({ navigation, route }) {
         {isBatch ? `each to ${gifts.length} people` : `to ${toUser.displayName}`}
       </AppText>
       <AppText variant="bodyLarge" align="center" numberOfLines={3}>
-        “{reason}”
+        “{removeBlankLines(reason)}”
       </AppText>
     </>
   );
 
+  // The last button lies where Give's confirm was, so a double tap must not start another gift.
   const footer = (
     <>
+      {group?.givingBalance > 0 && (
+        <Button
+          variant="onNavy"
+          label="Thank someone else"
+          onPress={() => navigation.replace("Give", { groupId })}
+        />
+      )}
       <Button
         variant="gold"
         label="Back to the feed"
         onPress={() => navigation.popTo("GroupFeed", { groupId })}
-      />
-      <Button
-        variant="onNavy"
-        label="Thank someone else"
-        onPress={() => navigation.replace("Give", { groupId })}
       />
     </>
   );

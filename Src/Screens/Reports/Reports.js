@@ -10,6 +10,7 @@ import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
 import { useGroupReports } from "../../Hooks/Groups/useGroupQueries";
 import { useReportActions } from "../../Hooks/Moderation/useReportActions";
+import { removeBlankLines } from "../../Utils/text";
 import { withGroup } from "../Shared/withGroup";
 import ReportCard, { formatReportSummary } from "./ReportCard";
 
@@ -47,7 +48,12 @@ function Reports({ navigation, group }) {
                 <MemberRow
                   key={report.id}
                   member={report.reportedUser}
-                  description={formatReportSummary(report)}
+                  description={[
+                    formatReportSummary(report),
+                    report.reason && `“${removeBlankLines(report.reason)}”`,
+                  ]
+                    .filter(Boolean)
+                    .join("\n")}
                   trailing={<Badge {...BADGE_PROPS_BY_STATE[report.state]} />}
                   onPress={() =>
                     navigation.navigate("Member", {

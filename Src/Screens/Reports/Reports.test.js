@@ -104,3 +104,16 @@ describe("the admins' list", () => {
     expect(server.getMembership(group, bo)).toBeUndefined();
   });
 });
+
+test("a new report marks the settings button on an admin's feed", async () => {
+  const { ann, bo, group, priya } = seedGroup();
+  await renderApp({ user: ann, route: "GroupFeed", params: { groupId: group.id } });
+
+  server.callAs(bo, "POST /reports", {
+    groupId: group.id,
+    targetType: "member",
+    targetId: priya.id,
+  });
+
+  expect(await screen.findByHintText("1 report to review")).toBeOnTheScreen();
+});

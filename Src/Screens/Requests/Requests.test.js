@@ -127,6 +127,21 @@ describe("actions", () => {
     expect(request.state).toBe("declined");
   });
 
+  test("a double tap on Decline does not decline the card that moves under the finger", async () => {
+    const { ann, group, priya } = seedIncomingRequest();
+    server.addRequest({ group, fromUser: priya, toUser: ann });
+    const app = await openRequests(ann);
+    const nowSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+    await pressButton("Decline Priya’s request for 10N");
+    await screen.findByText("You declined Priya’s request");
+
+    await pressButton(DECLINE_LABEL);
+
+    nowSpy.mockRestore();
+    await app.waitForIdle();
+    expect(server.getCalls("POST /requests/{requestId}/decline")).toHaveLength(1);
+  });
+
   test("Pay is disabled while Decline is pending", async () => {
     await openRequests(seedIncomingRequest().ann);
     server.delay("POST /requests/{requestId}/decline");

@@ -206,3 +206,11 @@ describe("DeleteAccount", () => {
     expect(adapters.secureStorage.values.has("sessionToken")).toBe(true);
   });
 });
+
+test("signing out clears the downloaded files and cached photos", async () => {
+  const app = await renderApp({ user: seedGroup().ann, route: "You" });
+
+  await pressAndConfirm("Sign out");
+
+  await waitFor(() => expect(app.adapters.fileCache.clearCount).toBe(1));
+});

@@ -1,36 +1,56 @@
-import { useImperativeHandle, useRef, useState } from "react";
-import { FlatList, ScrollView, TextInput, View } from "react-native";
+import {
+  createContext,
+  Fragment,
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useState,
+} from "react";
+import { ScrollView, TextInput } from "react-native";
 
-/** Renders its children between `present()` and `dismiss()`. The packaged mock always does. */
-export function BottomSheetModal({ ref, children, onChange, onDismiss }) {
-  const [isRendered, setIsRendered] = useState(false);
-  const isPresented = useRef(false);
+const PortalContext = createContext(null);
 
-  function present() {
-    isPresented.current = true;
-    setIsRendered(true);
-    onChange?.(0);
-  }
+/** Renders presented sheets as siblings of `children`, as the library's portal host does. */
+export function BottomSheetModalProvider({ children }) {
+  const [elementsById, setElementsById] = useState({});
 
-  function dismiss() {
-    if (!isPresented.current) return;
-    isPresented.current = false;
-    setIsRendered(false);
-    onChange?.(-1);
-    onDismiss?.();
-  }
-
-  useImperativeHandle(ref, () => ({ present, dismiss, close: dismiss }));
-
-  return isRendered ? <View>{children}</View> : null;
+  return (
+    <PortalContext value={setElementsById}>
+      {children}
+      {Object.entries(elementsById).map(([id, element]) => (
+        <Fragment key={id}>{element}</Fragment>
+      ))}
+    </PortalContext>
+  );
 }
 
-export const BottomSheetModalProvider = ({ children }) => children;
+/** Renders its children between `present()` and `dismiss()`. The packaged mock always does. */
+export function BottomSheetModal({ ref, children, onDismiss }) {
+  const id = useId();
+  const setElementsById = useContext(PortalContext);
+  const [isPresented, setIsPresented] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+
+  useEffect(() => {
+    if (!isPresented) return undefined;
+    setElementsById((elements) => ({ ...elements, [id]: children }));
+    return () => setElementsById((elements) => ({ ...elements, [id]: null }));
+  }, [children, id, isPresented, setElementsById]);
+
+  return null;
+}
+
 export const BottomSheetBackdrop = () => null;
-export const BottomSheetFlatList = FlatList;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
-export const BottomSheetView = View;
 
 const renderScrollView = (props) => <ScrollView {...props} />;
 export const useBottomSheetScrollableCreator = () => renderScrollView;

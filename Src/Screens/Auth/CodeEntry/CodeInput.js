@@ -57,7 +57,9 @@ export default function CodeInput({ code, hasError, rejectionCount, onChange }) 
         autoComplete={AUTOFILL_HINT}
         inputMode="numeric"
         keyboardAppearance={isDark ? "dark" : "light"}
-        caretHidden
+        // `caretHidden` would also suppress the Paste menu.
+        selectionColor="transparent"
+        cursorColor="transparent"
         style={styles.input}
       />
     </Animated.View>

@@ -168,6 +168,16 @@ describe("lock screen", () => {
     expect(app.getCurrentRoute().name).toBe("You");
   });
 
+  test("can prompt again after the prompt rejects", async () => {
+    const app = await renderLocked();
+    jest.spyOn(app.adapters.biometrics, "authenticate").mockRejectedValue(new Error("No activity"));
+
+    await pressButton("Unlock");
+
+    await screen.findByText(/couldn’t confirm it’s you/);
+    expect(screen.getByRole("button", { name: "Unlock" })).toBeEnabled();
+  });
+
   test("explains a lockout", async () => {
     const { settings } = await renderLocked();
     settings.biometricResult = "lockedOut";

@@ -4,6 +4,7 @@ import { Keyboard, View } from "react-native";
 import Coin from "../../../Components/Coin/Coin";
 import { DialogProvider } from "../../../Components/Dialog/DialogProvider";
 import Screen from "../../../Components/Screen/Screen";
+import { ToastProvider } from "../../../Components/Toast/Toast";
 import { useAppLock } from "../../../Hooks/Security/useAppLock";
 import useStyles from "./AppLockStyles";
 import LockScreen from "./LockScreen";
@@ -29,9 +30,11 @@ export default function AppLockGate({ children }) {
       {isCovered && (
         <View style={styles.cover}>
           {isLocked ? (
-            <DialogProvider>
-              <LockScreen />
-            </DialogProvider>
+            <ToastProvider>
+              <DialogProvider>
+                <LockScreen />
+              </DialogProvider>
+            </ToastProvider>
           ) : (
             <Screen tone="navy" centered contentStyle={styles.content}>
               <Coin size={96} />

@@ -12,6 +12,7 @@ import { useIsOnline } from "../../../Hooks/Shared/useIsOnline";
 import OnlineButton from "../../Shared/OnlineButton/OnlineButton";
 import useStyles from "./InviteSheetStyles";
 
+const MAX_MEMBER_COUNT = 500;
 const AUDIENCE_OPTIONS = [
   { value: false, label: "One person" },
   { value: true, label: "Link for everyone" },
@@ -50,6 +51,12 @@ export default function InviteForm({ group, onClose }) {
 
   return (
     <>
+      {group.memberCount >= MAX_MEMBER_COUNT && (
+        <Notice
+          tone="gold"
+          message="This group is full. A link will work only once someone leaves."
+        />
+      )}
       <SegmentedControl
         label="Who the link is for"
         options={AUDIENCE_OPTIONS}

@@ -108,3 +108,13 @@ test("tells a member when only admins can invite", async () => {
 
   expect(await screen.findByText("Only admins can invite")).toBeOnTheScreen();
 });
+
+test("a full group says that nobody can join", async () => {
+  const { ann, group } = seedGroup();
+  for (let count = 3; count < 500; count += 1) server.addMember(group, server.addUser());
+  await renderApp({ user: ann });
+
+  await pressButton("Invite to Harbour Café");
+
+  expect(await screen.findByText(/This group is full/)).toBeOnTheScreen();
+});

@@ -87,4 +87,19 @@ function listNumberedGifts(count) {
   }));
 }
 
-module.exports = { CAFE_SCENARIO, EXTREME_SCENARIO, listNumberedGifts };
+const createInvite = (api, inviter, group, fields) =>
+  api.callAs(inviter, "POST /invites", { groupId: group.id, ...fields });
+
+/** Creates a signed-in user who is in another group only. */
+async function createOutsider(api) {
+  const scenario = { groupName: "Flat 4B", members: [{ displayName: "Sam Okafor" }] };
+  return (await api.createScenario(scenario)).members[0];
+}
+
+module.exports = {
+  CAFE_SCENARIO,
+  createInvite,
+  createOutsider,
+  EXTREME_SCENARIO,
+  listNumberedGifts,
+};

@@ -1,18 +1,3 @@
-const { expect } = require("@playwright/test");
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-async function openYouTab(page) {
-  await page.getByRole("tab", { name: "You" }).click();
-  await expect(page.getByRole("switch", { name: "App lock" })).toBeVisible();
-}
-
-/** Presses a button, then the button of the same name in the dialog that it opens. */
-async function pressAndConfirm(page, name) {
-  await getButton(page, name).click();
-  await page.getByRole("alertdialog").getByRole("button", { name }).click();
-}
-
 /** Assigns `fields` to one fake adapter, for example `configureFake(page, "camera", {...})`. */
 function configureFake(page, adapterName, fields) {
   return page.evaluate(
@@ -27,16 +12,6 @@ function configureBiometrics(page, settings) {
     const currentSettings = Object.assign(window.nodsAdapters.biometrics.settings, changes);
     localStorage.setItem("devSettings", JSON.stringify(currentSettings));
   }, settings);
-}
-
-async function enableAppLock(page) {
-  await page.getByRole("switch", { name: "App lock" }).click();
-  await page.waitForFunction(() => window.nodsAdapters.screenPrivacy.isEnabled);
-}
-
-async function enableBiometricSignIn(page) {
-  await page.getByRole("switch", { name: "Sign in with Face ID" }).click();
-  await page.waitForFunction(() => localStorage.getItem("biometricAccount"));
 }
 
 /** Makes the fake picker return a drawn portrait, as a JPEG. */
@@ -62,14 +37,13 @@ function presetPhoto(page) {
 const emitCameraFrame = (page, text) =>
   page.evaluate((value) => window.nodsAdapters.camera.emitFrame(value), text);
 
+const tapNotification = (page, notification) =>
+  page.evaluate((value) => window.nodsAdapters.pushGateway.tapNotification(value), notification);
+
 module.exports = {
   configureBiometrics,
   configureFake,
   emitCameraFrame,
-  enableAppLock,
-  enableBiometricSignIn,
-  getButton,
-  openYouTab,
   presetPhoto,
-  pressAndConfirm,
+  tapNotification,
 };
