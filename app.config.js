@@ -119,6 +119,8 @@ module.exports = () => {
           photosPermission: PHOTOS_PERMISSION,
         },
       ],
+      // The app is English only, and a mirrored row would reverse "giver → recipient".
+      ["expo-localization", { supportsRTL: false }],
       ["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
       [
         "expo-notifications",

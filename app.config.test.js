@@ -64,6 +64,13 @@ test("iOS has a usage description for each permission in use, and no other", () 
   });
 });
 
+test("neither platform mirrors the layout for a right-to-left system language", () => {
+  const { string: androidStrings } = config._internal.modResults.android.strings.resources;
+
+  expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(androidStrings.find(({ $ }) => $.name === "ExpoLocalization_supportsRTL")._).toBe("false");
+});
+
 test("iOS allows no cleartext traffic to the internet", () => {
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });

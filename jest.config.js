@@ -17,6 +17,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
     modulePathIgnorePatterns: ["<rootDir>/server/.venv", "/dist/_expo/"],
+    // A global lookup in the sandbox goes through a slow interceptor; a module argument does not.
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object", "Set", "String", "Symbol"],
     testMatch: ["<rootDir>/**/*.test.js"],
     setupFiles: ["<rootDir>/dev/Testing/mockNativeModules.js"],
     setupFilesAfterEnv: ["<rootDir>/dev/Testing/setUpTests.js"],

@@ -22,11 +22,11 @@ const appServer = {
 module.exports = defineConfig({
   projects: [
     { name: "flows", testDir: "e2e", testIgnore: "**/screenshots/**" },
-    {
-      name: "screenshots",
+    ...["accessibility", "screenshots"].map((name) => ({
+      name,
       testDir: "e2e/screenshots",
       use: { contextOptions: { reducedMotion: "reduce" } },
-    },
+    })),
   ],
   testMatch: "*.spec.js",
   outputDir: `test-results/${settings.apiPort}`,
