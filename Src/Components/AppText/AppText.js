@@ -3,7 +3,7 @@ import { Text } from "react-native";
 import { useColor, useTheme } from "../../Theme/theme";
 
 const MAX_FONT_SCALE = 2;
-const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5 };
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5, heading: 1.6 };
 
 export default function AppText({
   variant = "body",

@@ -1,6 +1,7 @@
 import { Switch, View } from "react-native";
 
 import { useTheme } from "../../Theme/theme";
+import { useHasLargeText } from "../../Theme/useHasLargeText";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import SpringPressable from "../SpringPressable/SpringPressable";
@@ -26,6 +27,7 @@ export default function SettingsRow({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const accentColor = disabled ? "textSecondary" : destructive && "error";
 
   const content = (
@@ -36,13 +38,18 @@ export default function SettingsRow({
         <AppText weight="medium" align="left" color={accentColor || "text"}>
           {label}
         </AppText>
+        {value && hasLargeText ? (
+          <AppText color="textSecondary" align="left">
+            {value}
+          </AppText>
+        ) : null}
         {description ? (
           <AppText variant="caption" align="left" color="textSecondary">
             {description}
           </AppText>
         ) : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </AppText>

@@ -8,23 +8,25 @@ import Icon from "../Icon/Icon";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./TicketStyles";
 
-/** With `onCopy`, the whole row is a button. */
-export function TicketRow({ label, value, color, onCopy }) {
+/** With `onCopy`, the whole row is a button. Its accessible name must contain the visible text. */
+export function TicketRow({ label, value, color, onCopy, copyLabel = "Copy reference" }) {
   const styles = useStyles();
   const Container = onCopy ? SpringPressable : View;
   const containerProps = onCopy
-    ? { "aria-label": `Copy reference ${value}`, onPress: onCopy }
+    ? { "aria-label": `${copyLabel} ${value}`, onPress: onCopy }
     : { accessible: true, role: "group", "aria-label": `${label} ${value}` };
 
   return (
     <Container {...containerProps} style={[styles.row, onCopy && styles.pressableRow]}>
-      <AppText color="textSecondary" numberOfLines={1} style={styles.label}>
+      <AppText color="textSecondary" numberOfLines={1}>
         {label}
       </AppText>
-      <AppText variant="label" color={color} align="right" style={styles.value}>
-        {value}
-      </AppText>
-      {onCopy && <Icon name="content-copy" size={16} />}
+      <View style={styles.valueGroup}>
+        <AppText variant="label" color={color} align="right" style={styles.value}>
+          {value}
+        </AppText>
+        {onCopy && <Icon name="content-copy" size={16} />}
+      </View>
     </Container>
   );
 }

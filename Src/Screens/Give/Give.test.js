@@ -221,6 +221,7 @@ describe("recipient picker", () => {
 
     fireEvent.changeText(await screen.findByPlaceholderText("Search members"), "ZOE");
     await toggleRecipient("Zoë Müller");
+    await pressButton("Done · 1 selected");
 
     expect(await findButton("Give 10N to Zoë")).toBeOnTheScreen();
   });

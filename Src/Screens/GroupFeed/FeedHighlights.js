@@ -3,6 +3,7 @@ import { View } from "react-native";
 import AppText from "../../Components/AppText/AppText";
 import Card from "../../Components/Card/Card";
 import Icon from "../../Components/Icon/Icon";
+import { useHasLargeText } from "../../Theme/useHasLargeText";
 import { getShortName } from "../../Utils/names";
 import useStyles from "./GroupFeedStyles";
 
@@ -24,15 +25,16 @@ export default function FeedHighlights({
   onOpenRecap,
 }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { heading, summary } = describeTitles(titles, { viewerId, sharedFirstNames });
 
   return (
-    <View style={styles.highlights}>
+    <View style={[styles.highlights, !hasLargeText && styles.sideBySide]}>
       <Card
         padded={false}
         aria-label={`${heading}, ${summary}`}
         onPress={onOpenTitles}
-        style={styles.titlesBanner}
+        style={[styles.titlesBanner, !hasLargeText && styles.flexible]}
       >
         <Icon name="medal-outline" size={26} color="onGoldTint" />
         <View style={styles.flexible}>

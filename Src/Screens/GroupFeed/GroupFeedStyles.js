@@ -31,9 +31,9 @@ export default createThemedStyles(({ colors, radii, shadows, spacing, touchTarge
   directionPill: { paddingHorizontal: 10 },
   searchField: { marginTop: spacing.xs, marginBottom: 6 },
 
-  highlights: { flexDirection: "row", gap: spacing.sm, marginTop: spacing.md },
+  sideBySide: { flexDirection: "row" },
+  highlights: { gap: spacing.sm, marginTop: spacing.md },
   titlesBanner: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -51,7 +51,12 @@ export default function MemberSummary({ member }) {
           <AppText variant="overline" color={tierColors.text}>
             {member.tier} status
           </AppText>
-          <AppText variant="heading" align="left" color={tierColors.text}>
+          <AppText
+            variant="heading"
+            align="left"
+            color={tierColors.text}
+            maxFontSizeMultiplier={1.3}
+          >
             {member.displayName}
           </AppText>
           <AppText variant="caption" color={tierColors.text}>

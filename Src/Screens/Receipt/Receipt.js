@@ -65,18 +65,20 @@ export default function Receipt({ navigation, route }) {
         Thanks sent
       </AppText>
       <Ticket summary={summary} style={styles.ticket}>
-        {gifts.map((gift) => (
-          <TicketRow
-            key={gift.id}
-            label={
-              isBatch
-                ? getShortName(gift.toUser, { sharedFirstNames: group?.sharedFirstNames })
-                : "Reference"
-            }
-            value={gift.ref}
-            onCopy={() => copyReference(gift)}
-          />
-        ))}
+        {gifts.map((gift) => {
+          const name = getShortName(gift.toUser, { sharedFirstNames: group?.sharedFirstNames });
+          const labels = isBatch
+            ? { label: name, copyLabel: `Copy reference for ${name}` }
+            : { label: "Reference" };
+          return (
+            <TicketRow
+              key={gift.id}
+              {...labels}
+              value={gift.ref}
+              onCopy={() => copyReference(gift)}
+            />
+          );
+        })}
         {group && <TicketRow label="Group" value={group.name} />}
         {group && <TicketRow label="Left to give" value={formatAmount(group.givingBalance)} />}
         {pointsEarned > 0 && (
