@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
   "@react-native",
@@ -28,6 +30,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   workerIdleMemoryLimit: "1500MB",
 };

@@ -12,7 +12,7 @@ const apiServer = {
 };
 
 const appServer = {
-  command: "npx expo export --platform web && node ../e2e/support/serveExport.js",
+  command: "npx expo export --platform web --max-workers 2 && node ../e2e/support/serveExport.js",
   cwd: "dev",
   env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   url: settings.appUrl,
