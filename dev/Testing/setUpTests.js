@@ -8,9 +8,12 @@ configure({ asyncUtilTimeout: 15_000 });
 // Jest's limit of 100 frames. This is Node's default; jest-expo finds its mocks by the stack too.
 Error.stackTraceLimit = 10;
 
-// redux-persist's write interval stops itself one tick after a flush, too late for a worker's exit.
-const startInterval = setInterval;
-globalThis.setInterval = (...args) => startInterval(...args).unref();
+// redux-persist's write interval and RTK Query's cache expiry can outlive the last test of a file,
+// and must not keep its worker from exiting.
+for (const timerName of ["setInterval", "setTimeout"]) {
+  const startTimer = globalThis[timerName];
+  globalThis[timerName] = (...args) => startTimer(...args).unref();
+}
 
 // The preset's version calls jest.now(), which logs an error in a frame that outlives the file.
 globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 0);

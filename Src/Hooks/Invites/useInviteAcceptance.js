@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useToast } from "../../Components/Toast/Toast";
+import { useGetGroupsQuery } from "../../Services/groupService";
 import { useAcceptInviteMutation } from "../../Services/inviteService";
-import { useGroup } from "../Groups/useGroup";
 import { usePendingLinkCleanup } from "../Links/usePendingLink";
 import { useIsOnline } from "../Shared/useIsOnline";
 
@@ -21,9 +21,10 @@ export function useInviteAcceptance(link) {
   const { showToast } = useToast();
   const [acceptInvite, { data: group, error }] = useAcceptInviteMutation();
   const isRefused = REFUSAL_STATUSES.includes(error?.status);
-  const joinedGroupQuery = useGroup(link.joinedGroupId);
+  const { data: groups, isLoading: areGroupsLoading } = useGetGroupsQuery();
+  const isStillMember = groups?.items.some(({ id }) => id === link.joinedGroupId);
   const [isRejoinConfirmed, setIsRejoinConfirmed] = useState(false);
-  const canAccept = Boolean(!link.joinedGroupId || joinedGroupQuery.group || isRejoinConfirmed);
+  const canAccept = Boolean(!link.joinedGroupId || isStillMember || isRejoinConfirmed);
   usePendingLinkCleanup(isRefused);
 
   useEffect(() => {
@@ -39,7 +40,7 @@ export function useInviteAcceptance(link) {
   return {
     error,
     isRefused,
-    needsConfirmation: !canAccept && !joinedGroupQuery.isLoading,
+    needsConfirmation: !canAccept && !areGroupsLoading,
     confirmRejoin: () => setIsRejoinConfirmed(true),
     retry: () => acceptInvite(link.token),
   };

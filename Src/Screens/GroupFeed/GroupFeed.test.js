@@ -213,7 +213,7 @@ describe("filters and search", () => {
 
     fireEvent.press(await screen.findByRole("radio", { name: label }));
 
-    await waitFor(() => expect(screen.queryByText(otherReason)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(otherReason)).not.toBeOnTheScreen());
     expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
   });
 
@@ -224,7 +224,7 @@ describe("filters and search", () => {
 
     fireEvent.press(await screen.findByRole("link", { name: "#teamwork" }));
 
-    await waitFor(() => expect(screen.queryByText(untaggedGift.ref)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(untaggedGift.ref)).not.toBeOnTheScreen());
     expect(await screen.findByText("Great #teamwork")).toBeOnTheScreen();
     expect(screen.getByLabelText("Search thanks")).toHaveDisplayValue("#teamwork");
   });

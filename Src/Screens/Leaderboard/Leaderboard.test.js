@@ -93,7 +93,7 @@ test("a failed load shows the server's reason and Retry", async () => {
 
 test("a member who gave nothing has no rank", async () => {
   const { ann, bo, group } = seedGroup({ leaderboardOn: true });
-  server.addGift({ group, fromUser: ann, toUser: bo });
+  server.addGift({ group, fromUser: ann, toUser: bo, createdAt: "2027-01-12T09:00:00Z" });
 
   await renderApp({ user: ann, route: "Leaderboard", params: { groupId: group.id } });
 

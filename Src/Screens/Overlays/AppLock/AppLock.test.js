@@ -89,7 +89,7 @@ describe("timeout", () => {
     app.changeAppState("background");
     app.adapters.clock.advance(120_000);
     await pressButton("Unlock");
-    await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen());
 
     app.changeAppState("active");
 
