@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 /** For each directory of Src/, the directories that it must not import from. */
