@@ -14,6 +14,10 @@ function refetchAll({ dispatch }) {
   dispatch(refetchRequested());
 }
 
+function refetchGroup({ dispatch }, { groupId }) {
+  dispatch(invalidateTags(["Groups", ...GROUP_TAG_TYPES.map((type) => ({ type, id: groupId }))]));
+}
+
 const EVENT_HANDLERS = {
   ready: refetchAll,
   resync: refetchAll,
@@ -32,8 +36,12 @@ const EVENT_HANDLERS = {
   gift_hidden: ({ dispatch }, event) => dispatch(markGiftHidden(event)),
 
   group_added: ({ dispatch }) => dispatch(invalidateTags(["Groups"])),
-  group_changed: ({ dispatch }, { groupId }) =>
-    dispatch(invalidateTags(["Groups", ...GROUP_TAG_TYPES.map((type) => ({ type, id: groupId }))])),
+  group_changed: refetchGroup,
+  person_changed(context, event) {
+    refetchGroup(context, event);
+    // A feed provides no tag, and each of its gifts holds a copy of the name and photo.
+    refetchAll(context);
+  },
   group_removed({ dispatch }, { groupId }) {
     dispatch(removeCachedGroup(groupId));
     dispatch(invalidateTags(["Groups", "Requests"]));

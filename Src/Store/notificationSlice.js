@@ -7,6 +7,8 @@ const SESSION_STATE = {
   pendingNotification: null,
   lastNotificationKey: null,
   isPushPromptDue: false,
+  /** True if the device gave no push token, as in a build with no push configuration. */
+  isPushUnavailable: false,
   /** The tier last celebrated on this phone, which the server may not know of yet. */
   celebratedTier: null,
 };
@@ -30,6 +32,9 @@ export const notificationSlice = createSlice({
     },
     pushPermissionChanged: (state, { payload: permission }) => {
       state.pushPermission = permission;
+    },
+    pushTokenRequestFinished: (state, { payload: { hasToken } }) => {
+      state.isPushUnavailable = !hasToken;
     },
     pushPromptAnswered: (state) => {
       state.isPushPromptAnswered = true;
@@ -61,6 +66,7 @@ export const notificationSlice = createSlice({
   selectors: {
     selectCelebratedTier: (state) => state.celebratedTier,
     selectDeviceId: (state) => state.deviceId,
+    selectIsPushUnavailable: (state) => state.isPushUnavailable,
     selectPendingNotification: (state) => state.pendingNotification,
     selectPushPermission: (state) => state.pushPermission,
     selectShouldPromptForPush: (state) =>
@@ -76,6 +82,7 @@ export const {
   notificationReceived,
   pushPermissionChanged,
   pushPromptAnswered,
+  pushTokenRequestFinished,
   tierCelebrated,
   viewerActivityOccurred,
 } = notificationSlice.actions;
@@ -83,6 +90,7 @@ export const {
 export const {
   selectCelebratedTier,
   selectDeviceId,
+  selectIsPushUnavailable,
   selectPendingNotification,
   selectPushPermission,
   selectShouldPromptForPush,

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { notificationService } from "../Services/notificationService";
-import { deviceIdCreated, selectDeviceId } from "./notificationSlice";
+import { deviceIdCreated, pushTokenRequestFinished, selectDeviceId } from "./notificationSlice";
 import { selectToken, sessionEnded } from "./sessionSlice";
 
 // A build with no push configuration, or a phone with no push service, runs without push.
@@ -14,6 +14,7 @@ export function registerPushToken() {
     const deviceId = selectDeviceId(getState());
 
     const token = await adapters.pushGateway.register(deviceId).catch(ignorePushFailure);
+    dispatch(pushTokenRequestFinished({ hasToken: Boolean(token) }));
     if (!token || !selectToken(getState())) return false;
 
     const platform = Platform.OS === "ios" ? "ios" : "android";

@@ -1,6 +1,10 @@
 import { useDispatch, useSelector } from "react-redux";
 
-import { pushPermissionChanged, selectPushPermission } from "../../Store/notificationSlice";
+import {
+  pushPermissionChanged,
+  selectIsPushUnavailable,
+  selectPushPermission,
+} from "../../Store/notificationSlice";
 import { useAdapters } from "../Shared/useAdapters";
 
 /** `permission` is "granted", "denied", "undetermined", or null until it has been read. */
@@ -10,6 +14,7 @@ export function usePushPermission() {
 
   return {
     permission: useSelector(selectPushPermission),
+    isPushUnavailable: useSelector(selectIsPushUnavailable),
     requestPermission: async () =>
       dispatch(pushPermissionChanged(await pushGateway.requestPermission())),
     openSystemSettings: () => links.openSettings(),

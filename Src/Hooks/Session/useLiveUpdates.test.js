@@ -51,6 +51,15 @@ describe("events", () => {
     expect(server.getCalls(FEED_ROUTE)).toHaveLength(feedCallCount);
   });
 
+  test("a member's new name appears in the open feed", async () => {
+    const { ann, bo, group } = await openFeed();
+    bo.displayName = "Robert Lindqvist";
+
+    server.state.events.publish([ann.id], { type: "person_changed", groupId: group.id });
+
+    expect(await screen.findByText(/Robert/)).toBeOnTheScreen();
+  });
+
   test("a gift refetches an open leaderboard", async () => {
     const { app, giveTo, group, priya } = await openFeed({ leaderboardOn: true });
     await app.navigate("Leaderboard", { groupId: group.id });

@@ -85,3 +85,12 @@ test("a permission granted in Settings is noticed on returning", async () => {
 
   expect(await screen.findByText("Notifications are on")).toBeOnTheScreen();
 });
+
+test("a failed registration says that notifications arrive only while the app is open", async () => {
+  const adapters = createFakeAdapters();
+  adapters.pushGateway.registrationError = new Error("The build has no push configuration");
+
+  await renderApp({ user: seedGroup().ann, route: "NotificationSettings", adapters });
+
+  expect(await screen.findByText("Only while Nods is open")).toBeOnTheScreen();
+});

@@ -28,11 +28,22 @@ const CONTENT_BY_PERMISSION = {
   },
 };
 
+const PUSH_UNAVAILABLE_CONTENT = {
+  icon: "bell-alert-outline",
+  tone: "gold",
+  title: "Only while Nods is open",
+  message: "This phone can’t get notifications from Nods in the background right now.",
+};
+
 export default function PermissionCard() {
   const styles = useStyles();
-  const { openSystemSettings, permission, requestPermission } = usePushPermission();
+  const { isPushUnavailable, openSystemSettings, permission, requestPermission } =
+    usePushPermission();
   if (!permission) return null;
-  const { icon, tone, title, message } = CONTENT_BY_PERMISSION[permission];
+  const { icon, tone, title, message } =
+    permission === "granted" && isPushUnavailable
+      ? PUSH_UNAVAILABLE_CONTENT
+      : CONTENT_BY_PERMISSION[permission];
 
   return (
     <Card style={styles.card}>

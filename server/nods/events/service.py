@@ -14,7 +14,9 @@ EVENT_CHANNEL = "nods_events"
 # it. PostgreSQL limits the whole string to 8000 bytes.
 Event = NewType("Event", str)
 
-GroupEventType = Literal["gift_created", "gift_hidden", "reaction_changed", "group_changed"]
+GroupEventType = Literal[
+    "gift_created", "gift_hidden", "reaction_changed", "group_changed", "person_changed"
+]
 UserEventType = Literal[
     "group_added",
     "group_changed",

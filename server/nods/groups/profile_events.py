@@ -13,5 +13,5 @@ async def publish_person_changed(session: AsyncSession, *, user_id: UUID) -> Non
     await publish_events(
         session,
         build_user_event(user_id, "profile_changed"),
-        *(build_group_event(group_id, "group_changed") for group_id in group_ids),
+        *(build_group_event(group_id, "person_changed") for group_id in group_ids),
     )

@@ -6,9 +6,9 @@ from tests.sockets.client import connect_socket, receive_close_code
 @pytest.mark.parametrize(
     ("method", "path", "body", "expected_event_types"),
     [
-        ("PATCH", "/me", {"displayName": "Bobby"}, {"group_changed"}),
-        ("DELETE", "/me/photo", None, {"group_changed"}),
-        ("DELETE", "/me", None, {"group_changed"}),
+        ("PATCH", "/me", {"displayName": "Bobby"}, {"person_changed"}),
+        ("DELETE", "/me/photo", None, {"person_changed"}),
+        ("DELETE", "/me", None, {"group_changed", "person_changed"}),
         ("PATCH", "/me", {"appLock": True}, set()),
     ],
 )
