@@ -13,7 +13,17 @@ import httpx
 
 from tests.helpers import PUBLIC_URL, SECRET_KEY, SERVER_DIRECTORY
 
-COMMAND = [sys.executable, "-m", "uvicorn", "nods.main:app", "--host", "127.0.0.1", "--port", "0"]
+COMMAND = [
+    sys.executable,
+    "-m",
+    "uvicorn",
+    "nods.main:app",
+    "--loop=asyncio",
+    "--host",
+    "127.0.0.1",
+    "--port",
+    "0",
+]
 TIMEOUT_SECONDS = 60
 
 
