@@ -1,6 +1,10 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import createIconSet from "@expo/vector-icons/createIconSet";
+import iconFont from "@mdi/font/fonts/materialdesignicons-webfont.ttf";
 
+import { ICON_GLYPHS } from "../../Theme/iconGlyphs";
 import { useColor } from "../../Theme/theme";
+
+const MaterialCommunityIcons = createIconSet(ICON_GLYPHS, "material-community", iconFont);
 
 /** Decorative: the control that contains the icon carries the label. */
 export default function Icon({ name, size = 22, color = "primary", style }) {
