@@ -2,6 +2,7 @@ const { availableParallelism } = require("node:os");
 
 const TRANSFORMED_PACKAGE_PREFIXES = [
   "@expo",
+  "@mdi",
   "@react-native",
   "@react-navigation",
   "@reduxjs",
