@@ -38,11 +38,16 @@ async def show_invite_page(
     )
 
 
-@router.api_route("/give/{group_id}/{user_id}", methods=PAGE_METHODS)
+@router.api_route("/give/{group_id:uuid}/{user_id:uuid}", methods=PAGE_METHODS)
 async def show_give_page(group_id: UUID, user_id: UUID, context: Context) -> HTMLResponse:
     """Anyone can scan a card, so the page names neither the holder nor the group."""
     app_url = f"{APP_SCHEME}give/{group_id}/{user_id}"
     return render_page("give.html", context.settings, app_url=app_url)
+
+
+@router.api_route("/give/{malformed_path:path}", methods=PAGE_METHODS)
+async def show_give_not_valid_page(context: Context) -> HTMLResponse:
+    return render_page("give_not_valid.html", context.settings, status_code=404, app_url=APP_SCHEME)
 
 
 @router.api_route("/help", methods=PAGE_METHODS)

@@ -1,5 +1,5 @@
 import re
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -70,6 +70,14 @@ def test_give_page_opens_the_app_and_reveals_no_names(api, ann, group_id):
     assert f'href="nods://give/{group_id}/{ann.id}"' in html
     assert "Harbour" not in html
     assert "Ann" not in html
+
+
+@pytest.mark.parametrize("path", ["", UUID(int=1), f"{UUID(int=1)}/cut-off", "%22%3E%00/a/b"])
+def test_malformed_give_link_gets_a_page_with_404(api, path):
+    response = api.client.get(f"/give/{path}")
+
+    assert response.status_code == 404
+    assert "<h1>This link doesn’t work</h1>" in response.text
 
 
 def test_store_link_appears_only_when_configured(api, monkeypatch):
