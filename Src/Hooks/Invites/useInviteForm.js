@@ -37,6 +37,7 @@ export function useInviteForm(group, onSent) {
     const url = await getInviteUrl({
       groupId: group.id,
       reusable: isReusable,
+      reusePending: isReusable,
       email: isReusable ? undefined : email.trim() || undefined,
     });
     if (!url) return;

@@ -37,6 +37,17 @@ function requireInviter(state, groupId, viewer) {
   if (findById(state.groups, groupId).invitesAdminOnly) requireAdmin(state, groupId, viewer);
 }
 
+/** Only the real server also checks removals and role changes since the invite's creation. */
+function findReusableInvite(state, groupId, inviter) {
+  return state.invites
+    .filter((invite) => invite.groupId === groupId && invite.inviterId === inviter.id)
+    .findLast((invite) => invite.state === "pending" && invite.reusable && !invite.email);
+}
+
+function renewInvite(invite) {
+  return Object.assign(invite, getSendTimes(), { sentCount: invite.sentCount + 1 });
+}
+
 export const publicRoutes = {
   "GET /invites/{token}": ({ state, params }) => {
     const invite = requireInvite(state, ({ token }) => token === params.token);
@@ -51,9 +62,13 @@ export const publicRoutes = {
 };
 
 export const routes = {
-  "POST /invites": ({ state, viewer, body: { groupId, ...fields } }) => {
+  "POST /invites": ({ state, viewer, body: { groupId, reusePending, ...fields } }) => {
     requireInviter(state, groupId, viewer);
-    const invite = addInvite(state, { group: { id: groupId }, inviter: viewer, ...fields });
+    const shouldReuse = reusePending && fields.reusable && !fields.email;
+    const pendingInvite = shouldReuse && findReusableInvite(state, groupId, viewer);
+    const invite = pendingInvite
+      ? renewInvite(pendingInvite)
+      : addInvite(state, { group: { id: groupId }, inviter: viewer, ...fields });
     publishGroupChange(state, groupId);
     return serializeInviteLink(state, invite);
   },
@@ -89,8 +104,8 @@ export const routes = {
     if (invite.canResendAt > getTimestamp()) {
       throw new ApiError(429, "resend_too_soon", "You can resend an invite once an hour.");
     }
-    Object.assign(invite, getSendTimes(), { sentCount: invite.sentCount + 1 });
-    return serializeInviteLink(state, invite);
+    publishGroupChange(state, params.groupId);
+    return serializeInviteLink(state, renewInvite(invite));
   },
 
   "POST /groups/{groupId}/invites/{inviteId}/cancel": ({ state, viewer, params }) => {

@@ -31,6 +31,7 @@ async def create_invite(
         user_id=member.user_id,
         email=body.email,
         is_reusable=body.reusable,
+        should_reuse_pending=body.reuse_pending,
         now=now,
     )
     return await views.get_invite_link_response(

@@ -12,6 +12,10 @@ class CreateInviteBody(Schema):
     group_id: UUID
     email: Email | None = Field(default=None, description="A record only; nothing is mailed.")
     reusable: StrictBool = False
+    reuse_pending: StrictBool = Field(
+        default=False,
+        description="With `reusable` and no `email`, resend the caller's pending link, if any.",
+    )
 
     @field_validator("email", mode="before")
     @classmethod

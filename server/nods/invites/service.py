@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from math import ceil
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, update
+from sqlalchemy import ColumnElement, and_, exists, func, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -71,6 +71,38 @@ async def lock_group_as_inviter(session: AsyncSession, *, group_id: UUID, user_i
     return member
 
 
+async def find_reusable_invite(
+    session: AsyncSession, *, inviter: Member, now: datetime
+) -> Invite | None:
+    """Return a pending reusable invite of `inviter` that admits the same users as a new one."""
+    is_admin = inviter.role == "admin"
+    statement = select(Invite).where(
+        build_pending_invite_condition(inviter.group_id, now),
+        col(Invite.is_reusable),
+        col(Invite.email).is_(None),
+        Invite.invited_by == inviter.user_id,
+        Invite.is_created_by_admin == is_admin,
+    )
+    if is_admin:
+        # An invite that predates a removal fails check_readmission, which a new one passes.
+        statement = statement.where(
+            ~exists().where(
+                col(Membership.group_id) == inviter.group_id,
+                col(Membership.state) == "removed",
+                col(Membership.ended_at) >= col(Invite.created_at),
+            )
+        )
+    return (await session.exec(statement.order_by(col(Invite.created_at).desc()))).first()
+
+
+async def renew_invite(session: AsyncSession, invite: Invite, *, now: datetime) -> Invite:
+    invite.sent_count += 1
+    invite.last_sent_at = now
+    invite.expires_at = now + INVITE_LIFETIME
+    await publish_events(session, build_group_event(invite.group_id, "group_changed"))
+    return invite
+
+
 async def create_invite(
     session: AsyncSession,
     *,
@@ -79,8 +111,14 @@ async def create_invite(
     now: datetime,
     email: str | None = None,
     is_reusable: bool = False,
+    should_reuse_pending: bool = False,
 ) -> Invite:
     inviter = await lock_group_as_inviter(session, group_id=group_id, user_id=user_id)
+    if should_reuse_pending and is_reusable and email is None:
+        pending_invite = await find_reusable_invite(session, inviter=inviter, now=now)
+        if pending_invite is not None:
+            return await renew_invite(session, pending_invite, now=now)
+
     count_statement = select(func.count()).where(build_pending_invite_condition(group_id, now))
     if (await session.exec(count_statement)).one() >= MAX_PENDING_INVITES_PER_GROUP:
         raise ConflictError(
@@ -158,11 +196,7 @@ async def resend_invite(
             code="resend_too_soon",
             retry_after_seconds=delay_seconds,
         )
-    invite.sent_count += 1
-    invite.last_sent_at = now
-    invite.expires_at = now + INVITE_LIFETIME
-    await publish_events(session, build_group_event(group_id, "group_changed"))
-    return invite
+    return await renew_invite(session, invite, now=now)
 
 
 async def cancel_invite(

@@ -107,7 +107,12 @@ ROUTES = [
     Route(
         "POST /invites",
         MEMBERS,
-        {"groupId": "{group_id}", "email": "sam@example.com", "reusable": False},
+        {
+            "groupId": "{group_id}",
+            "email": "sam@example.com",
+            "reusable": False,
+            "reusePending": False,
+        },
     ),
     Route("GET /invites/{token}", PUBLIC),
     Route("POST /invites/{token}/accept", SIGNED_IN),
@@ -143,6 +148,7 @@ ROUTES = [
     Route("GET /privacy", PUBLIC),
     Route("GET /invite/{token}", PUBLIC),
     Route("GET /give/{group_id}/{user_id}", PUBLIC),
+    Route("GET /give/{malformed_path}", (404,) * 5, path_values={"malformed_path": "cut-off"}),
     Route("GET /delete-account", PUBLIC),
     Route("POST /delete-account", PUBLIC, form={"email": "{caller}@example.com"}),
     Route("POST /delete-account/confirm", (422,) * 5, form=WRONG_CODE),

@@ -16,7 +16,7 @@ def get_statuses(dataset, routes, caller, **overrides):
 
 def test_table_lists_every_route():
     route_names = {
-        f"{method} {route.path}"
+        f"{method} {route.path_format}"
         for route in iter_route_contexts(create_api().routes)
         for method in route.methods or []
         if method != "HEAD"

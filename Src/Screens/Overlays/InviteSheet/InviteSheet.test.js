@@ -39,6 +39,18 @@ test("copies a link for everyone, without the email typed before", async () => {
   expect(app.adapters.clipboard.text).toBe(getInviteUrl(invite));
 });
 
+test("a second link for everyone is the pending one", async () => {
+  const { ann, group } = seedGroup();
+  const invite = server.callAs(ann, "POST /invites", { groupId: group.id, reusable: true });
+  const app = await openSheet(ann);
+  fireEvent.press(await screen.findByRole("tab", { name: "Link for everyone" }));
+
+  await pressButton("Copy link");
+
+  await screen.findByText("Invite link copied");
+  expect(app.adapters.clipboard.text).toBe(invite.url);
+});
+
 test("shows the link as a QR code", async () => {
   await openSheet(seedGroup().ann);
 
