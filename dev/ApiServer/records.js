@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-const REQUEST_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const REQUEST_LIFETIME_MS = 7 * DAY_MS;
 
 export const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
 
@@ -70,7 +71,9 @@ export function addGroup(state, { members = [], ...fields } = {}) {
     timeZone: "Europe/London",
     leaderboardOn: false,
     invitesAdminOnly: false,
+    firstWeekStart: "2026-06-01",
     today: "2027-01-12",
+    dayEndsAt: getTimestamp(DAY_MS),
     nextAllowanceDate: "2027-01-13",
     nextAllowanceAmount: 20,
     ...fields,

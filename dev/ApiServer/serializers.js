@@ -1,4 +1,4 @@
-import { findById, listGifts, listMemberships } from "./queries";
+import { findById, findMembership, listGifts, listMemberships } from "./queries";
 
 export const PUBLIC_URL = "https://nods.example.com";
 
@@ -43,6 +43,11 @@ function listSharedFirstNames(state, groupId) {
   return [...new Set(firstNames.filter((name, index) => firstNames.indexOf(name) !== index))];
 }
 
+function listFormerRecipientIds(state, groupId) {
+  const recipientIds = new Set(listGifts(state, groupId).map(({ toUserId }) => toUserId));
+  return [...recipientIds].filter((userId) => !findMembership(state, groupId, userId));
+}
+
 function serializeLatestGift(state, groupId) {
   const [gift] = listGifts(state, groupId);
   if (!gift) {
@@ -60,8 +65,9 @@ function countOpenReports({ reports }, groupId) {
 export function serializeGroup(state, membership) {
   const { groupId, role, givingBalance, receivedBalance, isMuted } = membership;
   const memberships = listMemberships(state, groupId);
+  const { firstWeekStart, ...fields } = findById(state.groups, groupId);
   return {
-    ...findById(state.groups, groupId),
+    ...fields,
     memberCount: memberships.length,
     viewerRole: role,
     givingBalance,
@@ -71,5 +77,6 @@ export function serializeGroup(state, membership) {
     memberPreviews: memberships.slice(0, 3).map(({ userId }) => serializePerson(state, userId)),
     latestGift: serializeLatestGift(state, groupId),
     sharedFirstNames: listSharedFirstNames(state, groupId),
+    formerRecipientIds: listFormerRecipientIds(state, groupId),
   };
 }

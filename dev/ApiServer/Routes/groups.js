@@ -21,10 +21,10 @@ export const routes = {
   "GET /groups/{groupId}/members": ({ state, viewer, params: { groupId } }) => {
     requireMembership(state, groupId, viewer);
     const viewerGifts = listGifts(state, groupId).filter((gift) => gift.fromUserId === viewer.id);
-    const members = listMemberships(state, groupId).map(({ userId, role }) => {
+    const members = listMemberships(state, groupId).map(({ userId, role, joinedAt }) => {
       const { displayName, photoUrl } = serializePerson(state, userId);
       const lastThankedAt = viewerGifts.find((gift) => gift.toUserId === userId)?.createdAt ?? null;
-      return { userId, displayName, photoUrl, role, lastThankedAt };
+      return { userId, displayName, photoUrl, role, joinedAt, lastThankedAt };
     });
     return toSinglePage(members.sort((a, b) => a.displayName.localeCompare(b.displayName)));
   },

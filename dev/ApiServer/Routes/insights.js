@@ -60,6 +60,7 @@ export const routes = {
         weekStart,
         giftCount: gifts.filter((gift) => getWeekStart(gift) === weekStart).length,
       })),
+      firstWeekStart: findById(state.groups, params.groupId).firstWeekStart,
       memberCount: userIds.length,
       giverCount: new Set(gifts.map((gift) => gift.fromUserId)).size,
       periodDays: PERIOD_DAYS,

@@ -41,6 +41,7 @@ class GroupResponse(Schema):
     name: str
     time_zone: str
     today: date
+    day_ends_at: datetime = Field(description="When `today` ends, and the allowance may change.")
     leaderboard_on: bool
     invites_admin_only: bool
     member_count: int
@@ -56,6 +57,7 @@ class GroupResponse(Schema):
     shared_first_names: list[str] = Field(
         description="First names, as written, that present or former members share."
     )
+    former_recipient_ids: list[UUID] = Field(description="Former members who received a gift.")
 
 
 class MemberResponse(Schema):
@@ -63,4 +65,5 @@ class MemberResponse(Schema):
     display_name: str
     photo_url: str | None
     role: Role
+    joined_at: datetime
     last_thanked_at: datetime | None = Field(description="The viewer's latest gift to this member.")

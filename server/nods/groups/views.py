@@ -1,8 +1,9 @@
 """Groups and member lists as one viewer sees them. Nothing here writes."""
 
-from datetime import datetime
+from datetime import UTC, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, text
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -47,7 +48,12 @@ GROUPS_QUERY = """
                 WHERE memberships.group_id = groups.id
             ) AS first_names
             WHERE holder_count > 1 ORDER BY first_name
-        ) AS shared_first_names
+        ) AS shared_first_names,
+        ARRAY(
+            SELECT user_id FROM memberships
+            WHERE group_id = groups.id AND state <> 'active' AND received_count > 0
+            ORDER BY user_id
+        ) AS former_recipient_ids
     FROM memberships AS viewer
     JOIN groups ON groups.id = viewer.group_id AND groups.deleted_at IS NULL
     LEFT JOIN LATERAL (
@@ -72,7 +78,9 @@ SELECT_GROUPS = text(
 SELECT_GROUP = text(f"{GROUPS_QUERY} AND viewer.group_id = :group_id")
 
 SELECT_MEMBERS = text("""
-    SELECT users.id, users.display_name, users.photo_id, memberships.role, thanks.last_thanked_at
+    SELECT
+        users.id, users.display_name, users.photo_id, memberships.role, memberships.joined_at,
+        thanks.last_thanked_at
     FROM memberships
     JOIN users ON users.id = memberships.user_id
     LEFT JOIN (
@@ -111,6 +119,9 @@ def build_group(row: Row[Any], now: datetime, public_url: str) -> GroupResponse:
         name=row.name,
         time_zone=row.time_zone,
         today=today,
+        day_ends_at=datetime.combine(
+            today + timedelta(days=1), time.min, ZoneInfo(row.time_zone)
+        ).astimezone(UTC),
         leaderboard_on=row.leaderboard_on,
         invites_admin_only=row.invites_admin_only,
         member_count=row.member_count,
@@ -124,6 +135,7 @@ def build_group(row: Row[Any], now: datetime, public_url: str) -> GroupResponse:
         member_previews=[parse_person(person, public_url) for person in row.member_previews],
         latest_gift=build_latest_gift(row, public_url),
         shared_first_names=row.shared_first_names,
+        former_recipient_ids=row.former_recipient_ids,
     )
 
 
@@ -156,8 +168,9 @@ async def list_members(
             display_name=display_name,
             photo_url=build_photo_url(photo_id, public_url),
             role=role,
+            joined_at=joined_at,
             last_thanked_at=last_thanked_at,
         )
-        for user_id, display_name, photo_id, role, last_thanked_at in rows
+        for user_id, display_name, photo_id, role, joined_at, last_thanked_at in rows
     ]
     return sorted(members, key=lambda member: fold_text(member.display_name))

@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from nods.database import execute
 from nods.gifts.tags import list_top_tags
 from nods.groups.access import Member
+from nods.groups.models import Group
 from nods.insights.schemas import RecapResponse, RecapWeek
 from nods.rankings.weeks import WEEK, get_first_instant, get_week_start
 from nods.users.schemas import build_person
@@ -77,8 +78,10 @@ async def get_recap(
     }
     member_count, giver_count = (await execute(session, SELECT_PARTICIPATION, parameters)).one()
     not_thanked_rows = await execute(session, SELECT_NOT_THANKED, parameters)
+    group = await session.get_one(Group, member.group_id)
     return RecapResponse(
         weeks=await list_weeks(session, member=member, current_week_start=week_start),
+        first_week_start=get_week_start(group.created_at, member.time_zone),
         member_count=member_count,
         giver_count=giver_count,
         period_days=PERIOD.days,

@@ -32,6 +32,7 @@ class RecapWeek(Schema):
 
 class RecapResponse(Schema):
     weeks: list[RecapWeek] = Field(description="Oldest first, ending with the current week.")
+    first_week_start: date = Field(description="The week in which the group was created.")
     member_count: int
     giver_count: int = Field(description="Current members who gave in the period.")
     period_days: int = Field(description="The period of giverCount, topTags and notThankedLately.")

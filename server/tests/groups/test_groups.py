@@ -21,6 +21,7 @@ def test_creator_is_the_admin_with_the_starting_allowance(ann):
         "name": "Flat 4B",
         "timeZone": "Europe/London",
         "today": "2027-01-13",
+        "dayEndsAt": "2027-01-14T00:00:00Z",
         "leaderboardOn": False,
         "invitesAdminOnly": False,
         "memberCount": 1,
@@ -34,7 +35,14 @@ def test_creator_is_the_admin_with_the_starting_allowance(ann):
         "memberPreviews": [{"id": ann.id, "displayName": "Ann Lee", "photoUrl": None}],
         "latestGift": None,
         "sharedFirstNames": [],
+        "formerRecipientIds": [],
     }
+
+
+def test_day_ends_at_midnight_in_the_group_time_zone(ann):
+    group = get_json(create_group(ann, time_zone="Asia/Kathmandu"))
+
+    assert group["dayEndsAt"] == "2027-01-13T18:15:00Z"
 
 
 @pytest.mark.parametrize(

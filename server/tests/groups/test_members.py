@@ -23,6 +23,7 @@ def test_member_entry_has_no_email(ann, bo, group_id):
         "displayName": "Ann Lee",
         "photoUrl": None,
         "role": "admin",
+        "joinedAt": "2027-01-13T12:00:00Z",
         "lastThankedAt": None,
     }
 
@@ -31,6 +32,16 @@ def test_former_member_is_not_listed(api, ann, bo, cy, group_id):
     leave_group(bo, group_id)
 
     assert [member["userId"] for member in list_members(ann, group_id)] == [ann.id, cy.id]
+
+
+def test_group_lists_only_the_former_members_who_received_a_gift(ann, bo, cy, group_id):
+    get_json(ann.give(group_id, bo))
+    get_json(cy.give(group_id, ann))
+
+    leave_group(bo, group_id)
+    leave_group(cy, group_id)
+
+    assert ann.get_group(group_id)["formerRecipientIds"] == [bo.id]
 
 
 def test_last_thanked_at_counts_only_the_viewers_gifts(ann, bo, cy, group_id):

@@ -37,6 +37,14 @@ def test_chart_splits_weeks_in_the_group_time_zone(api, ann, bo):
     ]
 
 
+def test_first_week_is_the_week_of_creation_in_the_group_time_zone(api, ann):
+    api.clock.fixed_time = datetime(2027, 1, 17, 15, tzinfo=UTC)
+    group_id = api.create_group(ann, time_zone="Asia/Tokyo")
+    api.clock.advance(weeks=2)
+
+    assert get_recap(ann, group_id)["firstWeekStart"] == "2027-01-18"
+
+
 def test_share_of_givers_counts_each_recent_giver_once(api, ann, bo, cy, group_id):
     get_json(cy.give(group_id, ann))
     api.clock.advance(days=31)
