@@ -57,6 +57,42 @@ test("a delayed call fails with a timeout once the client's timeout is expired",
   expect(result.reason.message).toBe("timeout of 10000ms exceeded");
 });
 
+describe("a repeated call, as on the real server", () => {
+  test.each([
+    ["POST /requests", ({ bo }) => ({ toUserId: bo.id, amount: 5, reason: "Made the tea" })],
+    ["POST /reports", ({ bo }) => ({ targetType: "member", targetId: bo.id })],
+    ["POST /invites", () => ({ reusable: true, reusePending: true })],
+  ])("%s returns the first record", (requestLine, getFields) => {
+    const seed = seedGroup();
+    const body = { groupId: seed.group.id, ...getFields(seed) };
+    const { id } = server.callAs(seed.ann, requestLine, body);
+
+    expect(server.callAs(seed.ann, requestLine, body).id).toBe(id);
+  });
+
+  test.each([
+    ["decline", "toUser", "declined"],
+    ["cancel", "fromUser", "cancelled"],
+  ])("a second %s of a request succeeds", (action, callerField, expectedState) => {
+    const { ann, bo, group } = seedGroup();
+    const fields = { group, fromUser: ann, toUser: bo };
+    const requestLine = `POST /requests/${server.addRequest(fields).id}/${action}`;
+    server.callAs(fields[callerField], requestLine);
+
+    expect(server.callAs(fields[callerField], requestLine).state).toBe(expectedState);
+  });
+
+  test("a second remove_member of a report succeeds", () => {
+    const { ann, bo, priya, group } = seedGroup();
+    const target = { groupId: group.id, targetType: "member", targetId: bo.id };
+    const report = server.callAs(priya, "POST /reports", target);
+    const requestLine = `POST /groups/${group.id}/reports/${report.id}/resolve`;
+    server.callAs(ann, requestLine, { action: "remove_member" });
+
+    expect(server.callAs(ann, requestLine, { action: "remove_member" }).state).toBe("resolved");
+  });
+});
+
 test("every route is an operation of openapi.json", () => {
   const patterns = routeModules.flatMap(({ publicRoutes, routes }) =>
     Object.keys({ ...publicRoutes, ...routes }),

@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 
 import { endMembership, publishGroupChange, requireAdmin } from "../groupRecords";
-import { findById, publishToGroup, requireMembership, toSinglePage } from "../queries";
+import {
+  findById,
+  findMembership,
+  publishToGroup,
+  requireMembership,
+  toSinglePage,
+} from "../queries";
 import { getTimestamp } from "../records";
 import { serializePerson } from "../serializers";
 
@@ -18,16 +24,22 @@ function serializeReport(state, { groupId, reporterId, reportedUserId, ...fields
 export const routes = {
   "POST /reports": ({ state, viewer, body }) => {
     requireMembership(state, body.groupId, viewer);
+    const sameReport = state.reports
+      .filter((report) => report.state === "open" && report.reporterId === viewer.id)
+      .filter((report) => report.groupId === body.groupId && report.targetId === body.targetId)
+      .find((report) => report.comment === (body.comment || null));
+    if (sameReport) return serializeReport(state, sameReport);
+
     const target = findById([...state.gifts, ...state.requests], body.targetId);
     state.reports.unshift({
       id: randomUUID(),
       reporterId: viewer.id,
       reportedUserId: target?.fromUserId ?? body.targetId,
       reason: target?.reason ?? null,
-      comment: null,
       state: "open",
       createdAt: getTimestamp(),
       ...body,
+      comment: body.comment || null,
     });
     publishGroupChange(state, body.groupId);
     return serializeReport(state, state.reports[0]);
@@ -51,10 +63,11 @@ export const routes = {
       publishToGroup(state, groupId, { type: "gift_hidden", giftId: report.targetId });
     }
     if (body.action === "remove_member") {
-      const membership = requireMembership(state, groupId, { id: report.reportedUserId });
-      endMembership(state, membership, "removed");
+      const membership = findMembership(state, groupId, report.reportedUserId);
+      if (membership) endMembership(state, membership, "removed");
     }
-    report.state = body.action === "dismiss" ? "dismissed" : "resolved";
+    if (body.action !== "dismiss") report.state = "resolved";
+    else if (report.state === "open") report.state = "dismissed";
     return serializeReport(state, report);
   },
 };

@@ -40,6 +40,13 @@ function resolveRequest(state, request, fields) {
   return serializeRequest(state, request);
 }
 
+/** A request that already has `closedState` is returned unchanged. */
+function closeRequest(call, viewerFields, closedState) {
+  const request = requireRequest(call, viewerFields);
+  if (request.state === closedState) return serializeRequest(call.state, request);
+  return resolveRequest(call.state, requireOpenRequest(call, viewerFields), { state: closedState });
+}
+
 function notifyOfRequest(state, userId, { id, groupId, reason }, kind, title) {
   sendNotification(state, userId, { title, message: reason, kind, groupId, requestId: id });
 }
@@ -64,6 +71,11 @@ export const routes = {
     const openRequests = state.requests
       .filter(isOpen)
       .filter((request) => request.groupId === groupId && request.fromUserId === viewer.id);
+    const sameRequest = openRequests.find(
+      (request) =>
+        request.toUserId === toUserId && request.amount === amount && request.reason === reason,
+    );
+    if (sameRequest) return serializeRequest(state, sameRequest);
     if (openRequests.length >= MAX_OPEN_REQUEST_COUNT) {
       throw new ApiError(
         409,
@@ -95,12 +107,13 @@ export const routes = {
     }),
 
   "POST /requests/{requestId}/decline": (call) => {
-    const request = requireOpenRequest(call, PAYER);
-    const title = `${call.viewer.displayName} declined your request`;
-    notifyOfRequest(call.state, request.fromUserId, request, "request_declined", title);
-    return resolveRequest(call.state, request, { state: "declined" });
+    const request = requireRequest(call, PAYER);
+    if (isOpen(request)) {
+      const title = `${call.viewer.displayName} declined your request`;
+      notifyOfRequest(call.state, request.fromUserId, request, "request_declined", title);
+    }
+    return closeRequest(call, PAYER, "declined");
   },
 
-  "POST /requests/{requestId}/cancel": (call) =>
-    resolveRequest(call.state, requireOpenRequest(call, ASKER), { state: "cancelled" }),
+  "POST /requests/{requestId}/cancel": (call) => closeRequest(call, ASKER, "cancelled"),
 };
