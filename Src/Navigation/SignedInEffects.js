@@ -1,6 +1,7 @@
 import { usePendingLinkNavigation } from "../Hooks/Links/usePendingLink";
 import { usePushNotifications } from "../Hooks/Notifications/usePushNotifications";
 import { useIsLocked } from "../Hooks/Security/useIsLocked";
+import { useAllowanceRefetch } from "../Hooks/Session/useAllowanceRefetch";
 import { useLiveUpdates } from "../Hooks/Session/useLiveUpdates";
 import SessionOverlays from "../Screens/Overlays/SessionOverlays/SessionOverlays";
 
@@ -9,10 +10,11 @@ function UnlockedEffects() {
   return <SessionOverlays />;
 }
 
-/** Live events and push run for the whole session. Links and overlays wait for the unlock. */
+/** Data updates and push run for the whole session. Links and overlays wait for the unlock. */
 export default function SignedInEffects() {
   const isLocked = useIsLocked();
   useLiveUpdates();
+  useAllowanceRefetch();
   usePushNotifications();
 
   return isLocked ? null : <UnlockedEffects />;

@@ -40,7 +40,7 @@ const EVENT_HANDLERS = {
   person_changed(context, event) {
     refetchGroup(context, event);
     // A feed provides no tag, and each of its gifts holds a copy of the name and photo.
-    refetchAll(context);
+    context.dispatch(refetchRequested());
   },
   group_removed({ dispatch }, { groupId }) {
     dispatch(removeCachedGroup(groupId));

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { selectIsSignedIn } from "../../Store/sessionSlice";
@@ -58,6 +58,18 @@ describe("events", () => {
     server.state.events.publish([ann.id], { type: "person_changed", groupId: group.id });
 
     expect(await screen.findByText(/Robert/)).toBeOnTheScreen();
+  });
+
+  test("a member's new name refetches the groups once", async () => {
+    const { ann, app, bo, group } = await openFeed();
+    const groupsCallCount = server.getCalls("GET /groups").length;
+    bo.displayName = "Robert Lindqvist";
+
+    server.events.publish([ann.id], { type: "person_changed", groupId: group.id });
+
+    await screen.findByText(/Robert/);
+    await app.waitForIdle();
+    expect(server.getCalls("GET /groups")).toHaveLength(groupsCallCount + 1);
   });
 
   test("a gift refetches an open leaderboard", async () => {
@@ -164,6 +176,42 @@ describe("a group that is gone", () => {
 
     await screen.findByText("Flat was deleted");
     expect(app.getCurrentRoute().name).toBe("GroupFeed");
+  });
+});
+
+describe("the end of the group's day", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Opens the feed, and returns a function that runs the minute timers at `nowMs`. */
+  async function openFeedWithMinuteTimers() {
+    const intervalSpy = jest.spyOn(globalThis, "setInterval");
+    const seed = await openFeed();
+    function runMinuteTimers(nowMs) {
+      const nowSpy = jest.spyOn(Date, "now").mockReturnValue(nowMs);
+      const timers = intervalSpy.mock.calls.filter(([, intervalMs]) => intervalMs === 60_000);
+      timers.forEach(([callback]) => callback());
+      nowSpy.mockRestore();
+    }
+    return { ...seed, runMinuteTimers: (nowMs) => act(() => runMinuteTimers(nowMs)) };
+  }
+
+  test("the new allowance appears once the day has ended", async () => {
+    const { ann, group, runMinuteTimers } = await openFeedWithMinuteTimers();
+    server.getMembership(group, ann).givingBalance = 40;
+
+    runMinuteTimers(Date.parse(group.dayEndsAt));
+
+    expect(await screen.findByText("40N")).toBeOnTheScreen();
+  });
+
+  test("no call is made before the day has ended", async () => {
+    const { app, group, runMinuteTimers } = await openFeedWithMinuteTimers();
+    const requestLines = listRequestLines();
+
+    runMinuteTimers(Date.parse(group.dayEndsAt) - 1);
+
+    await app.waitForIdle();
+    expect(listRequestLines()).toEqual(requestLines);
   });
 });
 
