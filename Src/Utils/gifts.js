@@ -1,5 +1,4 @@
 import { formatAmount } from "./amounts";
-import { isDeletedAccount } from "./names";
 
 export const REACTION_EMOJIS = ["❤️", "👏", "🙌", "🎉", "😂", "💪"];
 
@@ -9,8 +8,8 @@ export function getCollapsedReasonLabel(gift, blockedUserIds = []) {
   return blockedUserIds.includes(gift.fromUser.id) ? "From someone you blocked" : null;
 }
 
-export function canAddGift({ toUser }, viewerId) {
-  return toUser.id !== viewerId && !isDeletedAccount(toUser);
+export function canAddGift({ toUser }, { viewerId, formerRecipientIds = [] }) {
+  return toUser.id !== viewerId && !formerRecipientIds.includes(toUser.id);
 }
 
 /** A collapsed reason is left out. */

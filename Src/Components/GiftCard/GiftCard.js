@@ -25,6 +25,8 @@ function GiftCard({
   viewerId,
   sharedFirstNames,
   blockedUserIds,
+  formerRecipientIds,
+  isOnline,
   now,
   onOpen,
   onReact,
@@ -73,7 +75,8 @@ function GiftCard({
         gift={gift}
         onReact={onReact}
         trailing={
-          canAddGift(gift, viewerId) && (
+          isOnline &&
+          canAddGift(gift, { viewerId, formerRecipientIds }) && (
             <Button
               variant="text"
               label="Add yours"

@@ -7,6 +7,7 @@ import { reactToGift } from "../../Services/giftCache";
 import { useGroup } from "../Groups/useGroup";
 import { useAdapters } from "../Shared/useAdapters";
 import { useCurrentMinute } from "../Shared/useCurrentMinute";
+import { useIsOnline } from "../Shared/useIsOnline";
 import { useMe } from "../Shared/useMe";
 
 /** Every GiftCard prop but `gift`. Each keeps its identity, so memoized cards do not re-render. */
@@ -17,6 +18,7 @@ export function useGiftCardProps(groupId) {
   const { showToast } = useToast();
   const { group } = useGroup(groupId);
   const me = useMe();
+  const isOnline = useIsOnline();
   const now = useCurrentMinute();
 
   const handlers = useMemo(
@@ -36,8 +38,17 @@ export function useGiftCardProps(groupId) {
   const viewerId = me?.id;
   const blockedUserIds = me?.blockedUserIds;
   const sharedFirstNames = group?.sharedFirstNames;
+  const formerRecipientIds = group?.formerRecipientIds;
   return useMemo(
-    () => ({ ...handlers, viewerId, blockedUserIds, sharedFirstNames, now }),
-    [handlers, viewerId, blockedUserIds, sharedFirstNames, now],
+    () => ({
+      ...handlers,
+      viewerId,
+      blockedUserIds,
+      sharedFirstNames,
+      formerRecipientIds,
+      isOnline,
+      now,
+    }),
+    [handlers, viewerId, blockedUserIds, sharedFirstNames, formerRecipientIds, isOnline, now],
   );
 }

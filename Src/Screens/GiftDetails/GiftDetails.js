@@ -50,7 +50,8 @@ function LoadedGift({ query, navigation }) {
   const { groupId } = gift;
   const { sharing } = useAdapters();
   const { group } = useGroup(groupId);
-  const { viewerId, blockedUserIds, onAddYours, onPressTag, onReact } = useGiftCardProps(groupId);
+  const { viewerId, blockedUserIds, formerRecipientIds, onAddYours, onPressTag, onReact } =
+    useGiftCardProps(groupId);
   const copyReference = useCopyReference();
   const openMember = (person) => navigation.push("Member", { groupId, userId: person.id });
 
@@ -99,7 +100,7 @@ function LoadedGift({ query, navigation }) {
           actions={shareButton}
         />
       }
-      footer={canAddGift(gift, viewerId) && addButton}
+      footer={canAddGift(gift, { viewerId, formerRecipientIds }) && addButton}
       onRefresh={query.refresh}
       refreshing={query.isRefreshing}
     >

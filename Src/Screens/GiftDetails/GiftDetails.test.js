@@ -70,6 +70,16 @@ test.each([
   await waitForRoute(app, routeName, { groupId: group.id, ...getParams() });
 });
 
+test("Add yours is absent once the recipient has left", async () => {
+  server.getMembership(group, bo).state = "left";
+  const app = await openGift();
+
+  await screen.findByText(gift.ref);
+  await app.waitForIdle();
+
+  expect(screen.queryByText("Add yours for Bo")).not.toBeOnTheScreen();
+});
+
 test("offline, the page shows the feed's copy of the gift", async () => {
   const app = await renderApp({ user: ann, route: "GroupFeed", params: { groupId: group.id } });
   await screen.findByText(gift.ref);

@@ -1,5 +1,6 @@
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
+import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
 
 const CONTENT_BY_DIRECTION = {
   received: {
@@ -17,6 +18,7 @@ const CONTENT_BY_DIRECTION = {
 export default function FeedEmptyState({ group, filters, onGive }) {
   const { openInviteSheet } = useInviteSheet();
   const clearAction = { actionLabel: "Show all thanks", onAction: filters.clear };
+  const giveAction = useIsOnline() && { actionLabel: "Thank someone", onAction: onGive };
 
   if (filters.searchText) {
     return (
@@ -30,7 +32,8 @@ export default function FeedEmptyState({ group, filters, onGive }) {
     );
   }
   if (filters.direction) {
-    return <EmptyState compact {...CONTENT_BY_DIRECTION[filters.direction]} {...clearAction} />;
+    const action = filters.direction === "given" ? giveAction : clearAction;
+    return <EmptyState compact {...CONTENT_BY_DIRECTION[filters.direction]} {...action} />;
   }
   if (group.memberCount === 1) {
     return (
@@ -50,8 +53,7 @@ export default function FeedEmptyState({ group, filters, onGive }) {
       icon="gift"
       title="No thanks yet"
       message="Who made your day a little easier? Be the first to say so."
-      actionLabel="Thank someone"
-      onAction={onGive}
+      {...giveAction}
     />
   );
 }

@@ -103,7 +103,10 @@ function Feed({ group, initialSearchText, navigation }) {
         ]}
       />
       {hasNewGifts && <NewThanksPill onPress={scrollToTop} />}
-      <GiveButton isOffline={feed.isOffline} onPress={() => openScreen("Give")} />
+      {/* An empty state has its own action, and the button would cover its text. */}
+      {feed.data?.length !== 0 && (
+        <GiveButton isOffline={feed.isOffline} onPress={() => openScreen("Give")} />
+      )}
     </Screen>
   );
 }

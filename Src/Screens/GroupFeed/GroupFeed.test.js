@@ -97,6 +97,34 @@ describe("content", () => {
     expect(screen.queryByText("Add yours")).toBeNull();
   });
 
+  test("Add yours is absent from a gift to someone who has left", async () => {
+    const gift = addGift();
+    server.getMembership(group, bo).state = "left";
+    await openFeed();
+
+    await screen.findByText(gift.ref);
+
+    expect(screen.queryByText("Add yours")).toBeNull();
+  });
+
+  test("Add yours is absent while offline", async () => {
+    addGift();
+    const app = await openFeed();
+    await screen.findByText("Add yours");
+
+    app.setIsOnline(false);
+
+    expect(screen.queryByText("Add yours")).not.toBeOnTheScreen();
+  });
+
+  test("an empty feed has its own action and no floating Give button", async () => {
+    await openFeed();
+
+    await screen.findByRole("button", { name: "Thank someone" });
+
+    expect(screen.queryByRole("button", { name: "Give" })).not.toBeOnTheScreen();
+  });
+
   test("a hidden reason is collapsed until Show is pressed", async () => {
     addGift({ isHidden: true });
     await openFeed();
