@@ -1,8 +1,15 @@
+import { format } from "date-fns/format";
+
+import { foldText } from "./text";
+
 // The names that the server gives to accounts with no name of their own.
 const DELETED_ACCOUNT_NAME = "Deleted member";
 const PLACEHOLDER_NAMES = ["New member", DELETED_ACCOUNT_NAME];
 
 const ARABIC_LETTER = /[\u0600-\u06ff]/;
+
+// From the least to the most precise.
+const JOIN_TIME_PATTERNS = ["d MMM yyyy", "d MMM yyyy, H:mm", "d MMM yyyy, H:mm:ss"];
 
 function splitWords(displayName) {
   return displayName.trim().split(/\s+/);
@@ -38,4 +45,34 @@ export function getShortName(person, { viewerId, sharedFirstNames = [] } = {}) {
   if (getPersonId(person) === viewerId) return "You";
   const firstName = getFirstName(person.displayName);
   return sharedFirstNames.includes(firstName) ? person.displayName : firstName;
+}
+
+function findDistinctPattern(members) {
+  const isDistinct = (pattern) =>
+    new Set(members.map(({ joinedAt }) => format(joinedAt, pattern))).size === members.length;
+  return JOIN_TIME_PATTERNS.find(isDistinct) ?? JOIN_TIME_PATTERNS.at(-1);
+}
+
+/** Adds `joinLabel`, the join time to the precision needed, to members who share a full name. */
+export function markDuplicateNames(members) {
+  const membersByName = new Map();
+  for (const member of members) {
+    const name = foldText(member.displayName);
+    membersByName.set(name, [...(membersByName.get(name) ?? []), member]);
+  }
+  return members.map((member) => {
+    const duplicates = membersByName.get(foldText(member.displayName));
+    if (duplicates.length === 1) return member;
+    return { ...member, joinLabel: format(member.joinedAt, findDistinctPattern(duplicates)) };
+  });
+}
+
+/** The caption under a name that another member shares; otherwise undefined. */
+export function formatJoinCaption({ joinLabel }) {
+  return joinLabel && `Joined ${joinLabel}`;
+}
+
+/** The full name, with the join time when another member shares it. */
+export function formatDistinctName({ displayName, joinLabel }) {
+  return joinLabel ? `${displayName} (joined ${joinLabel})` : displayName;
 }

@@ -1,4 +1,4 @@
-import { getInitials, getShortName } from "./names";
+import { getInitials, getShortName, markDuplicateNames } from "./names";
 import { appendTag, containsTag, splitTags } from "./tags";
 import { matchesSearchText, removeBlankLines } from "./text";
 import { searchTimeZones } from "./timeZones";
@@ -26,6 +26,35 @@ test.each([
   ["new y", "America/New_York"],
 ])("searchTimeZones ranks the best match of %s first", (searchText, expectedTimeZone) => {
   expect(searchTimeZones(searchText, [])[0].timeZone).toBe(expectedTimeZone);
+});
+
+test.each([
+  ["London", "United Kingdom"],
+  ["Sydney", "Australia · Australian Eastern Time"],
+  ["Singapore", "Singapore Time"],
+])("searchTimeZones describes %s as %s", (searchText, expectedDescription) => {
+  expect(searchTimeZones(searchText, [])[0].description).toBe(expectedDescription);
+});
+
+describe("markDuplicateNames", () => {
+  const createMember = (displayName, joinDate) => ({
+    displayName,
+    joinedAt: new Date(joinDate).toISOString(),
+  });
+
+  test.each([
+    ["Sam Li", "2027-01-05T09:00", [undefined, undefined]],
+    ["sam lée", "2027-01-05T09:00", ["4 Jan 2027", "5 Jan 2027"]],
+    ["Sam Lee", "2027-01-04T14:30", ["4 Jan 2027, 9:00", "4 Jan 2027, 14:30"]],
+    ["Sam Lee", "2027-01-04T09:00:20", ["4 Jan 2027, 9:00:00", "4 Jan 2027, 9:00:20"]],
+  ])("beside Sam Lee, %s who joined at %s gives %j", (displayName, joinDate, expectedLabels) => {
+    const members = [
+      createMember("Sam Lee", "2027-01-04T09:00"),
+      createMember(displayName, joinDate),
+    ];
+
+    expect(markDuplicateNames(members).map(({ joinLabel }) => joinLabel)).toEqual(expectedLabels);
+  });
 });
 
 test("matchesSearchText requires every word", () => {

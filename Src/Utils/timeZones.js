@@ -11,12 +11,18 @@ export function formatTimeZoneName(timeZone) {
   return timeZone.split("/").at(-1).replaceAll("_", " ");
 }
 
+function describeZone(label, { countryName, alternativeName }) {
+  if (label === countryName) return alternativeName;
+  if (alternativeName === `${countryName} Time`) return countryName;
+  return `${countryName} · ${alternativeName}`;
+}
+
 /** `timeZone` may be an alias of a listed zone, or a zone of no country, such as "UTC". */
 function createOption(timeZone, zone) {
   const label = formatTimeZoneName(timeZone);
   if (!zone) return { timeZone, label, names: [label], keywords: label };
 
-  const description = `${zone.countryName} · ${zone.alternativeName}`;
+  const description = describeZone(label, zone);
   const names = [label, zone.countryName, COUNTRY_ABBREVIATIONS[zone.countryCode] ?? ""];
   const keywords = [
     ...names,

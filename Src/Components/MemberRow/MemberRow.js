@@ -1,3 +1,4 @@
+import { formatJoinCaption } from "../../Utils/names";
 import Avatar from "../Avatar/Avatar";
 import SettingsRow from "../SettingsRow/SettingsRow";
 
@@ -7,6 +8,7 @@ export default function MemberRow({ member, isViewer = false, ...rowProps }) {
     <SettingsRow
       leading={<Avatar person={member} size={36} />}
       label={label}
+      description={formatJoinCaption(member)}
       chevron={false}
       {...rowProps}
     />

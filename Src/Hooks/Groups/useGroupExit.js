@@ -5,6 +5,7 @@ import {
   useLeaveGroupMutation,
   useSetMemberRoleMutation,
 } from "../../Services/administrationService";
+import { formatDistinctName } from "../../Utils/names";
 import { useConfirmation } from "../Shared/useConfirmation";
 import { useMe } from "../Shared/useMe";
 
@@ -58,13 +59,13 @@ export function useGroupExit(group) {
     }
   }
 
-  function confirmHandOver({ userId, displayName }) {
+  function confirmHandOver(member) {
     confirm({
       ...leaveConfirmation,
-      title: `Make ${displayName} admin and leave?`,
+      title: `Make ${formatDistinctName(member)} admin and leave?`,
       confirmLabel: "Make admin and leave",
       async perform() {
-        await setMemberRole({ groupId, userId, role: "admin" }).unwrap();
+        await setMemberRole({ groupId, userId: member.userId, role: "admin" }).unwrap();
         await leaveConfirmation.perform();
       },
     });

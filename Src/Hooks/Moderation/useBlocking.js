@@ -1,5 +1,5 @@
 import { useSetBlockMutation } from "../../Services/blockService";
-import { getPersonId } from "../../Utils/names";
+import { formatDistinctName, getPersonId } from "../../Utils/names";
 
 /** Returns builders of the `useConfirmation` options that block and unblock a person. */
 export function useBlocking() {
@@ -10,7 +10,7 @@ export function useBlocking() {
   return {
     createBlockConfirmation: (person) => ({
       icon: "account-cancel-outline",
-      title: `Block ${person.displayName}?`,
+      title: `Block ${formatDistinctName(person)}?`,
       message:
         "In every group, what they write is collapsed for you, and you get no requests or notifications from them. We don’t tell them.",
       confirmLabel: "Block",
@@ -20,7 +20,7 @@ export function useBlocking() {
     }),
     createUnblockConfirmation: (person) => ({
       icon: "account-check-outline",
-      title: `Unblock ${person.displayName}?`,
+      title: `Unblock ${formatDistinctName(person)}?`,
       message: "You’ll see what they write, and get their requests and notifications again.",
       confirmLabel: "Unblock",
       perform: () => saveBlock(person, false),

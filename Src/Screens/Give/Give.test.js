@@ -46,6 +46,16 @@ describe("gift", () => {
     expect(await findButton(/^Give( \d+N)?( to Bo| each to 2 people)?$/)).toBeDisabled();
   });
 
+  test("members who share a full name are told apart by when they joined", async () => {
+    priya.displayName = bo.displayName;
+    server.getMembership(group, priya).joinedAt = new Date(2026, 2, 4).toISOString();
+    await fillForm({ names: ["Bo Lindqvist, Joined 4 Mar 2026"] });
+
+    await pressButton("Give 25N to Bo Lindqvist");
+
+    await waitFor(() => expect(server.state.gifts).toMatchObject([{ toUserId: priya.id }]));
+  });
+
   test("offline, confirm is disabled with Needs a connection", async () => {
     const app = await fillForm();
 

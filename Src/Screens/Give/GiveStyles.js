@@ -18,6 +18,7 @@ export default createThemedStyles(({ colors, fonts, radii, spacing }) => ({
   edgeToEdge: { flexGrow: 0, marginHorizontal: -spacing.lg },
   people: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   person: { width: 70, alignItems: "center", gap: 2, paddingHorizontal: 2 },
+  widePerson: { width: 124 },
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,

@@ -10,20 +10,20 @@ import SectionPlaceholder from "../../Components/SectionPlaceholder/SectionPlace
 import Skeleton from "../../Components/Skeleton/Skeleton";
 import SpringPressable from "../../Components/SpringPressable/SpringPressable";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
-import { getShortName } from "../../Utils/names";
+import { formatJoinCaption, getShortName } from "../../Utils/names";
 import useStyles, { AVATAR_SIZE } from "./GiveStyles";
 import RecipientSheet from "./RecipientSheet";
 
 const SKELETON_INDEXES = [0, 1, 2, 3];
 
 /** A full name takes two lines that truncate separately, so that no word breaks in the middle. */
-function PersonChip({ label, isEmphasized, color, children, ...pressableProps }) {
+function PersonChip({ label, caption, isEmphasized, color, children, ...pressableProps }) {
   const styles = useStyles();
   const [firstWord, ...otherWords] = label.split(" ");
-  const lines = [firstWord, otherWords.join(" ")].filter(Boolean);
+  const lines = caption ? [label] : [firstWord, otherWords.join(" ")].filter(Boolean);
 
   return (
-    <SpringPressable style={styles.person} {...pressableProps}>
+    <SpringPressable style={[styles.person, caption && styles.widePerson]} {...pressableProps}>
       {children}
       <View style={styles.personName}>
         {lines.map((line, index) => (
@@ -39,6 +39,16 @@ function PersonChip({ label, isEmphasized, color, children, ...pressableProps })
             {line}
           </AppText>
         ))}
+        {caption && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {caption}
+          </AppText>
+        )}
       </View>
     </SpringPressable>
   );
@@ -47,12 +57,14 @@ function PersonChip({ label, isEmphasized, color, children, ...pressableProps })
 function MemberChip({ member, sharedFirstNames, isSelected, onPress }) {
   const styles = useStyles();
   const label = getShortName(member, { sharedFirstNames });
+  const caption = formatJoinCaption(member);
   return (
     <PersonChip
       role="checkbox"
-      aria-label={member.displayName}
+      aria-label={[member.displayName, caption].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       label={label}
+      caption={caption}
       isEmphasized={isSelected}
       onPress={onPress}
     >

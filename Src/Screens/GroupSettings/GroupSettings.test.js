@@ -131,6 +131,19 @@ describe("members", () => {
     await waitFor(() => expect(screen.queryByText("Bo Lindqvist")).not.toBeOnTheScreen());
   });
 
+  test("removing a member who shares a full name says when they joined", async () => {
+    const { ann, bo, priya, group } = seedGroup();
+    priya.displayName = bo.displayName;
+    server.getMembership(group, priya).joinedAt = new Date(2026, 2, 4).toISOString();
+    await renderSettings(ann, group);
+    await screen.findByText("Joined 4 Mar 2026");
+    await pressButton("Manage Bo Lindqvist (joined 4 Mar 2026)");
+
+    await pressButton("Remove from group");
+
+    expect(await screen.findByText("Remove Bo Lindqvist (joined 4 Mar 2026)?")).toBeOnTheScreen();
+  });
+
   test("a removal that times out offers Retry", async () => {
     const { ann, bo, group } = seedGroup();
     const delay = server.delay("DELETE /groups/{groupId}/members/{userId}", { count: 1 });

@@ -13,8 +13,9 @@ import Screen from "../../Components/Screen/Screen";
 import SectionTitle from "../../Components/SectionTitle/SectionTitle";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import SkeletonList from "../../Components/SkeletonList/SkeletonList";
-import { useRecap } from "../../Hooks/Groups/useGroupQueries";
+import { useGroupMembers, useRecap } from "../../Hooks/Groups/useGroupQueries";
 import { formatNumber } from "../../Utils/amounts";
+import { formatDistinctName, getPersonId } from "../../Utils/names";
 import { formatCount } from "../../Utils/text";
 import { withGroup } from "../Shared/withGroup";
 import Participation from "./Participation";
@@ -48,21 +49,27 @@ function TopTags({ tags, onPressTag }) {
   );
 }
 
-function NotThankedLately({ people, onGive }) {
+function NotThankedLately({ groupId, suggestions, onGive }) {
+  // Only the member list tells apart people who share a name.
+  const members = useGroupMembers(groupId).data?.items;
+  const people = suggestions.map(
+    (person) => members?.find(({ userId }) => userId === person.id) ?? person,
+  );
+
   return (
     <RowGroup>
       {people.map((person) => (
         <MemberRow
-          key={person.id}
+          key={getPersonId(person)}
           member={person}
           trailing={
             <Button
               label="Give"
-              aria-label={`Give to ${person.displayName}`}
+              aria-label={`Give to ${formatDistinctName(person)}`}
               icon="gift-outline"
               variant="outline"
               size="medium"
-              onPress={() => onGive(person.id)}
+              onPress={() => onGive(getPersonId(person))}
             />
           }
         />
@@ -81,13 +88,18 @@ function Recap({ navigation, group }) {
   const handleGive = (toUserId) => navigation.navigate("Give", { groupId, toUserId });
 
   function renderRecap(recap) {
-    if (recap.weeks.every(({ giftCount }) => giftCount === 0)) {
+    const weeks = recap.weeks.filter(({ weekStart }) => weekStart >= recap.firstWeekStart);
+    if (weeks.every(({ giftCount }) => giftCount === 0)) {
       return (
         <EmptyState
           coins
           icon="chart-bar"
           title="Nothing to recap yet"
-          message={`No one has been thanked in the last ${recap.weeks.length} weeks. You could be the first.`}
+          message={
+            group.latestGift
+              ? `No one has been thanked in the last ${weeks.length} weeks. You could be the first.`
+              : "Once someone says thanks, your group’s weeks show up here."
+          }
           actionLabel="Thank someone"
           onAction={() => handleGive()}
         />
@@ -95,7 +107,7 @@ function Recap({ navigation, group }) {
     }
     return (
       <>
-        <WeeklyChart weeks={recap.weeks} />
+        <WeeklyChart weeks={weeks} />
         <Participation recap={recap} />
         <SectionTitle title="Top tags" />
         <TopTags
@@ -106,7 +118,11 @@ function Recap({ navigation, group }) {
         <AppText variant="caption" color="textSecondary" style={styles.sectionNote}>
           Only you can see this list.
         </AppText>
-        <NotThankedLately people={recap.notThankedLately} onGive={handleGive} />
+        <NotThankedLately
+          groupId={groupId}
+          suggestions={recap.notThankedLately}
+          onGive={handleGive}
+        />
       </>
     );
   }

@@ -16,7 +16,7 @@ export default createThemedStyles(({ colors, radii, spacing }) => ({
   texts: { flex: 1 },
   chart: { flexDirection: "row", alignItems: "flex-end", padding: spacing.md },
   column: { flex: 1, alignItems: "center", gap: spacing.xs },
-  bar: { width: "66%", maxWidth: 28, borderRadius: 6 },
+  bar: { width: "66%", maxWidth: 56, borderRadius: 6 },
   barLabel: { lineHeight: 15 },
   participation: { gap: spacing.sm },
   participationRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },

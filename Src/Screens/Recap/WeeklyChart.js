@@ -62,7 +62,9 @@ export default function WeeklyChart({ weeks }) {
             Thanks per week
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatNumber(totalCount)} in {weeks.length} weeks
+            {weeks.length === 1
+              ? "Your group’s first week"
+              : `${formatNumber(totalCount)} in ${weeks.length} weeks`}
           </AppText>
         </View>
         <View accessible>

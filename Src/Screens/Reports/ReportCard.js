@@ -60,7 +60,7 @@ export default function ReportCard({ report, actions }) {
             label="Remove from group"
             variant="destructiveText"
             onPress={() => actions.confirmRemove(report)}
-            style={styles.action}
+            style={styles.removeAction}
           />
         )}
       </View>

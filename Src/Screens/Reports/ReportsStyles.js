@@ -11,4 +11,5 @@ export default createThemedStyles(({ colors, radii, spacing }) => ({
     marginTop: spacing.xs,
   },
   action: { flexGrow: 1, flexBasis: "40%" },
+  removeAction: { flexGrow: 1 },
 }));

@@ -6,6 +6,7 @@ import IconButton from "../../../Components/IconButton/IconButton";
 import MemberRow from "../../../Components/MemberRow/MemberRow";
 import { useMe } from "../../../Hooks/Shared/useMe";
 import { useTheme } from "../../../Theme/theme";
+import { formatDistinctName } from "../../../Utils/names";
 import { isGroupAdmin } from "../../../Utils/permissions";
 import MemberActionsSheet from "./MemberActionsSheet";
 
@@ -44,7 +45,7 @@ export function useMemberRows(group, membersByName) {
             {hasMenu && (
               <IconButton
                 icon="dots-horizontal"
-                label={`Manage ${member.displayName}`}
+                label={`Manage ${formatDistinctName(member)}`}
                 variant="plain"
                 onPress={() => setMenu({ member, visible: true })}
                 style={{ marginHorizontal: -spacing.sm }}
