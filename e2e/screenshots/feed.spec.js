@@ -1,6 +1,6 @@
 const { openFeed, scrollFeed, signInWithEmail } = require("../support/actions");
 const { captureContent, captureState } = require("../support/capture");
-const { delayCalls, dropCalls, goOffline } = require("../support/device");
+const { delayCalls, dropCalls, goOffline, goOnline, setFontScale } = require("../support/device");
 const { tapNotification } = require("../support/fakes");
 const { expect, test } = require("../support/fixtures");
 const { getButton } = require("../support/locators");
@@ -44,9 +44,23 @@ test("first group", async ({ api, openApp }) => {
   await page.getByRole("textbox", { name: "Group name" }).fill("Harbour Café");
   await captureContent(page, "create-group");
 
+  await goOffline(page);
+  await captureState(page, "create-group-offline");
+  await goOnline(page);
+
+  const restoreCalls = await dropCalls(page, /^\/groups$/);
+  await getButton(page, "Create group").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureState(page, "create-group-error");
+  await restoreCalls();
+
   await getButton(page, "Create group").click();
   await expect(page.getByText("It’s just you so far")).toBeVisible();
   await captureContent(page, "feed-empty");
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await setFontScale(page, 2);
+  await captureState(page, "feed-empty-narrow-large-text");
 });
 
 test("groups", async ({ api, openApp }) => {

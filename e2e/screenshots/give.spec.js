@@ -3,6 +3,7 @@ const { captureContent, captureState } = require("../support/capture");
 const { delayCalls, dropCalls, goOffline, goOnline } = require("../support/device");
 const { expect, test } = require("../support/fixtures");
 const { getButton } = require("../support/locators");
+const { captureQueryStates } = require("../support/queryStates");
 const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
 
 test("give and receipt", async ({ api, openApp }) => {
@@ -87,7 +88,11 @@ test("pay a request", async ({ api, openApp }) => {
   });
   const page = await openApp(ann);
   await page.getByLabel(/^Requests/).click();
-  await page.getByRole("button", { name: /^Pay/ }).click();
+  await captureQueryStates(page, {
+    name: "pay",
+    pathPattern: /^\/requests\/[\w-]+$/,
+    openScreen: () => page.getByRole("button", { name: /^Pay/ }).click(),
+  });
   await getButton(page, "Pay 10N to Bo").waitFor();
   await captureContent(page, "pay");
 });

@@ -1,5 +1,6 @@
-const { openFeed, openSettings, pressDialogButton } = require("../support/actions");
+const { openFeed, openGive, openSettings, pressDialogButton } = require("../support/actions");
 const { captureContent, captureState } = require("../support/capture");
+const { dropCalls, goOffline } = require("../support/device");
 const { expect, test } = require("../support/fixtures");
 const { getButton, getHeading, getText } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
@@ -77,6 +78,44 @@ test("settings and members with extreme content", async ({ api, openApp }) => {
   await captureContent(page, "member-remove");
 });
 
+test("members after a failure and offline", async ({ api, openApp }) => {
+  const { members } = await api.createScenario(CAFE_SCENARIO);
+  const page = await openApp(members[0]);
+  await openSettings(page);
+  const seeAllButton = page.getByRole("button", { name: /^See all/ });
+  await seeAllButton.waitFor();
+
+  // The list opens with the settings' copy, so it has no skeleton and keeps its rows.
+  await dropCalls(page, /\/members$/);
+  await seeAllButton.click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureState(page, "members-error");
+
+  await goOffline(page);
+  await captureState(page, "members-offline");
+});
+
+test("members who share a full name", async ({ api, openApp }) => {
+  const { group, members } = await api.createScenario(CAFE_SCENARIO);
+  const [newMember] = (await api.createScenario({ members: [{ displayName: "Bo Lindqvist" }] }))
+    .members;
+  const invite = await createInvite(api, members[0], group);
+  await api.callAs(newMember, `POST /invites/${invite.token}/accept`);
+  const page = await openApp(members[0]);
+  await openGive(page);
+  await page
+    .getByRole("checkbox", { name: /^Bo Lindqvist, Joined/ })
+    .first()
+    .click();
+  await captureContent(page, "give-duplicate-names");
+  await getButton(page, "Close").click();
+
+  await openSettings(page);
+  await page.getByRole("button", { name: /^See all/ }).click();
+  await expect(getText(page, /^Joined/)).toHaveCount(2);
+  await captureState(page, "members-duplicate-names");
+});
+
 test("reports", async ({ api, openApp }) => {
   const { group, members } = await api.createScenario(CAFE_SCENARIO);
   const [ann, bo, priya, marco] = members;
@@ -105,4 +144,10 @@ test("reports", async ({ api, openApp }) => {
   await sendReport(bo, "gift", gifts[0], "I’d rather the swap wasn’t public.");
   await expect(getButton(page, "Hide reason")).toBeVisible();
   await captureContent(page, "reports");
+
+  const removeButtons = await getButton(page, "Remove from group").all();
+  const boxes = await Promise.all(
+    removeButtons.map((button) => button.locator("div").last().boundingBox()),
+  );
+  expect(boxes[1].height, "label height on the member report").toBe(boxes[0].height);
 });

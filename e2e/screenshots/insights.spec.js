@@ -1,5 +1,6 @@
 const { openFeed, openSettings, pressDialogButton } = require("../support/actions");
 const { captureContent, captureState } = require("../support/capture");
+const { dropCalls, goOffline, goOnline } = require("../support/device");
 const { expect, test } = require("../support/fixtures");
 const { getButton, getText } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
@@ -116,6 +117,19 @@ test("leaderboard with extreme content", async ({ api, openApp }) => {
   await captureContent(page, "leaderboard-extreme");
 });
 
+test("recap of a new group", async ({ api, openApp }) => {
+  for (const [name, gifts] of [
+    ["recap-first-week", CAFE_SCENARIO.gifts.slice(-1)],
+    ["recap-second-week", CAFE_SCENARIO.gifts],
+  ]) {
+    const page = await openScenarioFeed(api, openApp, { ...CAFE_SCENARIO, gifts });
+    await getButton(page, "Recap").click();
+    await expect(page.getByText("Thanks per week")).toBeVisible();
+    await captureState(page, name);
+    await page.close();
+  }
+});
+
 test("a group with no gifts", async ({ api, openApp }) => {
   const page = await openScenarioFeed(api, openApp, { leaderboardOn: true });
   const screens = [
@@ -143,6 +157,16 @@ test("reporting and blocking a member", async ({ api, openApp }) => {
   await getButton(page, "Report").click();
   await expect(getButton(page, "Close sheet")).toBeHidden();
   await captureContent(page, "report");
+  await goOffline(page);
+  await captureState(page, "report-offline");
+  await goOnline(page);
+
+  const restoreCalls = await dropCalls(page, /^\/reports$/);
+  await getButton(page, "Send report").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureState(page, "report-error");
+  await restoreCalls();
+
   await getButton(page, "Send report").click();
   await expect(getButton(page, "Done")).toBeVisible();
   await captureState(page, "report-sent");

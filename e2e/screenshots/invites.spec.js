@@ -110,3 +110,23 @@ test("give links that cannot open Give", async ({ api, openApp }) => {
     await captureState(page, `give-link-${name}`);
   }
 });
+
+test("a give link while loading, after a failure and offline", async ({ api, openApp }) => {
+  const { group, members } = await api.createScenario();
+  const [ann, bo] = members;
+  const page = await openApp(ann);
+  await expect(page.getByTestId("group-card")).toBeVisible();
+
+  await dropCalls(page, /\/members$/);
+  await openLink(page, `nods://give/${group.id}/${bo.id}`);
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureState(page, "give-link-error");
+
+  await delayCalls(page, /\/members$/);
+  await getButton(page, "Retry").click();
+  await expect(page.getByText("Reading the card")).toBeVisible();
+  await captureState(page, "give-link-loading");
+
+  await goOffline(page);
+  await captureState(page, "give-link-offline");
+});

@@ -86,3 +86,18 @@ test("CodeEntry and DisplayName", async ({ api, openApp }) => {
   await getButton(page, "Continue").click();
   await captureState(page, "display-name-loading");
 });
+
+test("a session with no cached profile", async ({ api, openApp }) => {
+  const [ann] = (await api.createScenario()).members;
+  const page = await openApp(ann, { beforeLoad: (newPage) => delayCalls(newPage, /^\/me$/) });
+  await expect(page.getByText("Welcome back")).toBeVisible();
+  await captureState(page, "profile-loading");
+
+  await dropCalls(page, /^\/me$/);
+  await page.reload();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureState(page, "profile-error");
+
+  await goOffline(page);
+  await captureState(page, "profile-offline");
+});

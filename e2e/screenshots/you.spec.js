@@ -1,6 +1,6 @@
 const { enableAppLock, openYouTab } = require("../support/actions");
 const { captureContent, captureState } = require("../support/capture");
-const { changeAppState, delayCalls, dropCalls, goOffline } = require("../support/device");
+const { changeAppState, delayCalls, dropCalls, goOffline, goOnline } = require("../support/device");
 const {
   configureBiometrics,
   configureFake,
@@ -42,6 +42,9 @@ test("You", async ({ api, openApp }) => {
 
   await getButton(page, "Delete account").click();
   await captureContent(page, "delete-account");
+  await goOffline(page);
+  await captureState(page, "delete-account-offline");
+  await goOnline(page);
   await getButton(page, "Delete my account").click();
   await captureState(page, "delete-account-confirm");
 });
