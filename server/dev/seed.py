@@ -215,7 +215,7 @@ async def seed_empty_database(settings: Settings, now: datetime | None = None) -
     """Seed in one transaction, unless the database already has a user."""
     database = Database(settings)
     try:
-        async with database.open_transaction() as session:
+        async with database.open_transaction(has_timeout=False) as session:
             if (await session.exec(select(User.id).limit(1))).first() is None:
                 await Seeder(session, settings, now or SystemClock().now()).create_history()
     finally:

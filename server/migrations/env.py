@@ -3,7 +3,7 @@ from sqlalchemy import NullPool, create_engine
 from sqlmodel import SQLModel
 
 import nods.app  # noqa: F401  Importing the routes registers every table.
-from nods.database import build_engine_url
+from nods.connection_pool import build_engine_url
 from nods.settings import DatabaseSettings
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url

@@ -1,6 +1,10 @@
 from datetime import UTC, date, datetime
+from functools import cache
 from typing import Protocol
 from zoneinfo import ZoneInfo
+
+# ZoneInfo itself keeps only eight zones, and reads any other from disk again.
+load_time_zone = cache(ZoneInfo)
 
 
 class Clock(Protocol):
@@ -14,4 +18,4 @@ class SystemClock:
 
 
 def get_local_date(instant: datetime, time_zone: str) -> date:
-    return instant.astimezone(ZoneInfo(time_zone)).date()
+    return instant.astimezone(load_time_zone(time_zone)).date()

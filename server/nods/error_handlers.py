@@ -6,10 +6,10 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError, InterfaceError, OperationalError
+from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
 
-from nods.database import PoolTimeoutError
+from nods.connection_pool import UNAVAILABLE_ERRORS
 from nods.errors import ApiError, InvalidInputError, NotFoundError, ServiceUnavailableError
 
 logger = structlog.get_logger()
@@ -57,13 +57,13 @@ def add_error_handlers(app: FastAPI) -> None:
         content = {"detail": error.detail, "code": HTTPStatus(error.status_code).name.lower()}
         return JSONResponse(content, error.status_code, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         cause = error.orig if isinstance(error, DBAPIError) else error
         logger.warning("database_unavailable", error=repr(cause))
         return build_error_response(ServiceUnavailableError())
+
+    for error_class in UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from time import monotonic
 
 import psycopg
+import pytest
 
 BLOCK_TIMEOUT_SECONDS = 30
 SELECT_BLOCKED_TRANSACTIONS = """
@@ -17,6 +18,17 @@ def lock_row(api, table_name, row_id):
     with psycopg.connect(api.settings.database_url) as connection:
         connection.execute(f"SELECT FROM {table_name} WHERE id = %s FOR NO KEY UPDATE", [row_id])
         yield
+
+
+@contextmanager
+def block_until_session_timeout(api, user):
+    """Make a call that locks `user` wait until its database session, shortened here, times out."""
+    with lock_row(api, "users", user.id), pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr("nods.connection_pool.SESSION_TIMEOUT_SECONDS", 0.2)
+        yield
+    # The aborted backend ends its transaction once it has the lock and finds its client gone.
+    with lock_row(api, "users", user.id):
+        pass
 
 
 def wait_until_blocked(api, futures):

@@ -18,7 +18,7 @@ from dev.databases import (
 from dev.fakes import FakeClock, FakeMailer
 from nods.app import create_app
 from nods.audit.checks import find_mismatches
-from nods.database import build_engine_url
+from nods.connection_pool import build_engine_url
 from tests.helpers import START_TIME, Api, build_settings, get_json
 from tests.table_dump import dump_tables, select_column
 

@@ -16,7 +16,7 @@ async def delete_user(user_id: UUID) -> bool:
     """Return False if no account has `user_id`."""
     database = Database(DatabaseSettings())
     try:
-        async with database.open_transaction() as session:
+        async with database.open_transaction(has_timeout=False) as session:
             user = await session.get(User, user_id)
             if user is None or user.deleted_at is not None:
                 return False

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.auth.models import AuthSession
 from nods.auth.schemas import SignInResponse
-from nods.database import execute
+from nods.database import CompiledStatement, execute
 from nods.errors import UnauthorizedError
 from nods.events.service import build_session_ended_event, publish_events
 from nods.settings import Settings
@@ -25,7 +25,7 @@ JWT_AUDIENCE = "nods:session"
 IS_VALID_SESSION = and_(
     col(AuthSession.id) == bindparam("session_id"), col(AuthSession.expires_at) > bindparam("now")
 )
-SELECT_SESSION_USER = select(col(AuthSession.user_id)).where(IS_VALID_SESSION)
+SELECT_SESSION_USER = CompiledStatement(select(col(AuthSession.user_id)).where(IS_VALID_SESSION))
 
 
 @dataclass(frozen=True, slots=True)
@@ -63,7 +63,7 @@ def decode_token(token: str, secret_key: str) -> Caller:
 async def check_session(session: AsyncSession, *, caller: Caller, now: datetime) -> None:
     """Raise UnauthorizedError if the caller's session has expired or been revoked."""
     parameters = {"session_id": caller.session_id, "now": now}
-    if (await execute(session, SELECT_SESSION_USER, parameters)).first() is None:
+    if not await SELECT_SESSION_USER.fetch_rows(session, parameters):
         raise UnauthorizedError
 
 

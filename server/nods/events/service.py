@@ -1,5 +1,6 @@
 """Publishes live events through PostgreSQL, which delivers them to every worker at commit."""
 
+from functools import cache
 from typing import Literal, NewType
 from uuid import UUID
 
@@ -34,6 +35,8 @@ PUBLISH_EVENTS = select(
     )
 )
 
+get_json_name = cache(to_camel)
+
 
 def format_topic(scope: Literal["group", "user", "session"], scope_id: UUID) -> str:
     return f"{scope}:{scope_id}"
@@ -46,7 +49,7 @@ def parse_event(event: Event) -> tuple[str, str]:
 
 
 def _build_event(topic: str, event_type: str, fields: dict[str, object]) -> Event:
-    message = {"type": event_type} | {to_camel(name): value for name, value in fields.items()}
+    message = {"type": event_type} | {get_json_name(name): value for name, value in fields.items()}
     return Event(f"{topic} {to_json(message, by_alias=True).decode()}")
 
 

@@ -10,6 +10,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Row, Select, exists, select
 from sqlmodel import col
 
+from nods.clock import load_time_zone
 from nods.database import Database, execute
 from nods.gifts.paging import START_POSITION, Position, select_newest_gifts
 from nods.groups.access import Member
@@ -67,7 +68,7 @@ async def stream_feed_csv(database: Database, *, member: Member) -> AsyncIterato
     headings = ["Reference", date_heading, "From", "To", "Amount", "Reason", "Hidden by an admin"]
     yield BOM_UTF8 + encode_rows([headings])
 
-    time_zone = ZoneInfo(member.time_zone)
+    time_zone = load_time_zone(member.time_zone)
     position = START_POSITION
     while True:
         parameters = {"group_id": member.group_id, **position._asdict()}

@@ -1,7 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
+from pydantic_core import to_json
 
 from nods.auth.dependencies import CurrentCaller
 from nods.context import Context, DbSession, Now
@@ -28,7 +29,7 @@ MAX_SUGGESTED_TAGS = 20
 router = APIRouter(tags=["gifts"])
 
 
-@router.get("/groups/{group_id}/feed")
+@router.get("/groups/{group_id}/feed", response_model=FeedPage)
 async def get_feed(
     member: CurrentMember,
     session: DbSession,
@@ -37,8 +38,8 @@ async def get_feed(
     search_text: Annotated[str, Query(alias="searchText", max_length=280)] = "",
     direction: feed.Direction | None = None,
     user_id: Annotated[UUID | None, Query(alias="userId")] = None,
-) -> FeedPage:
-    return await feed.get_feed_page(
+) -> Response:
+    page = await feed.get_feed_page(
         session,
         group_id=member.group_id,
         viewer_id=member.user_id,
@@ -48,6 +49,8 @@ async def get_feed(
         direction=direction,
         user_id=user_id,
     )
+    # Building a page's models only to serialize them would take a fifth of the request's CPU time.
+    return Response(to_json(page), media_type="application/json")
 
 
 @router.post("/gifts")

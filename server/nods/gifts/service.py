@@ -8,11 +8,10 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import Row
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.clock import get_local_date
-from nods.database import execute
+from nods.connection_pool import Record
 from nods.errors import ConflictError, InvalidInputError
 from nods.events.service import build_group_event
 from nods.gifts.models import IdempotencyKey
@@ -31,7 +30,7 @@ from nods.users.schemas import build_person
 from nods.users.tiers import get_tier
 
 # A row of LOCK_PARTICIPANTS.
-Participant = Row[Any]
+Participant = Record
 
 
 @dataclass(frozen=True, slots=True)
@@ -152,7 +151,7 @@ async def lock_participants(
         "user_ids": [order.giver_id, *order.recipient_ids],
         "now": now,
     }
-    return {row.id: row for row in await execute(session, LOCK_PARTICIPANTS, parameters)}
+    return {row.id: row for row in await LOCK_PARTICIPANTS.fetch_rows(session, parameters)}
 
 
 async def load_replayed_gifts(
@@ -245,6 +244,6 @@ async def record_gift(
             "tags": "\n".join(tags.values()),
             "events": "\n".join([gift_event, *notification_events]),
         }
-        if (await execute(session, RECORD_GIFT, parameters)).first() is not None:
+        if await RECORD_GIFT.fetch_rows(session, parameters):
             return
         gift.ref = generate_reference()

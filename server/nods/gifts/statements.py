@@ -3,6 +3,7 @@
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, column, exists, select, text
 from sqlmodel import col
 
+from nods.database import CompiledStatement
 from nods.events.service import EVENT_CHANNEL
 from nods.groups.access import IS_ACTIVE_MEMBERSHIP
 from nods.groups.models import Group, Membership
@@ -23,7 +24,7 @@ CLAIMED_KEY = (
 
 # Claims the key, then locks the active members among `user_ids` in id order. Locking the
 # memberships too makes PostgreSQL return their values as of the lock, not of the statement's start.
-LOCK_PARTICIPANTS = (
+LOCK_PARTICIPANTS = CompiledStatement(
     select(
         exists(CLAIMED_KEY.select()).label("is_new_key"),
         col(User.id),
@@ -47,7 +48,7 @@ LOCK_PARTICIPANTS = (
 
 # Returns no row, and changes nothing, if `ref` is taken. Lists arrive as lines of one string,
 # because psycopg escapes array elements in Python.
-RECORD_GIFT = text(f"""
+RECORD_GIFT = CompiledStatement(f"""
     WITH gift AS (
         INSERT INTO gifts (
             id, ref, group_id, from_user_id, to_user_id, amount, reason, search_text, request_id,

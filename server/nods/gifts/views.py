@@ -8,12 +8,13 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     FromClause,
-    Row,
     ScalarSelect,
     Select,
+    Text,
     Uuid,
     any_,
     bindparam,
+    cast,
     exists,
     func,
     literal_column,
@@ -23,7 +24,8 @@ from sqlalchemy import (
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.database import execute
+from nods.connection_pool import Record
+from nods.database import CompiledStatement, execute
 from nods.errors import NotFoundError
 from nods.gifts.models import EMOJIS, IdempotencyKey, Reaction
 from nods.gifts.schemas import GiftDetailsResponse, GiftResponse, Reactor
@@ -66,25 +68,28 @@ def select_participant(user_id: ColumnElement[UUID], name: str) -> FromClause:
 
 
 def select_gift_rows(gifts: FromClause) -> Select[Any]:
-    """Select rows for build_gift_fields, in feed order, from a subquery of whole gifts."""
+    """Select rows for build_gift_fields, in feed order, from a subquery of whole gifts.
+
+    Ids are selected as text, since a UUID object is slow to create and to serialize.
+    """
     giver = select_participant(gifts.c.from_user_id, "giver")
     recipient = select_participant(gifts.c.to_user_id, "recipient")
     return (
         select(
-            gifts.c.id,
+            cast(gifts.c.id, Text),
             gifts.c.ref,
-            gifts.c.group_id,
+            cast(gifts.c.group_id, Text),
             gifts.c.amount,
             gifts.c.reason,
-            gifts.c.request_id,
+            cast(gifts.c.request_id, Text),
             gifts.c.created_at,
             gifts.c.sequence_number,
-            gifts.c.from_user_id,
+            cast(gifts.c.from_user_id, Text),
             giver.c.display_name,
-            giver.c.photo_id,
-            gifts.c.to_user_id,
+            cast(giver.c.photo_id, Text),
+            cast(gifts.c.to_user_id, Text),
             recipient.c.display_name,
-            recipient.c.photo_id,
+            cast(recipient.c.photo_id, Text),
             exists().where(col(HiddenGift.gift_id) == gifts.c.id).label("is_hidden"),
             select_reaction_counts(gifts.c.id).label("reaction_counts"),
         )
@@ -99,10 +104,12 @@ IS_VISIBLE_GIFT = exists().where(
     col(Membership.group_id) == Gift.group_id,
     col(Membership.user_id) == bindparam("viewer_id"),
 )
-SELECT_VISIBLE_GIFTS = select_gift_rows(
-    select(Gift)
-    .where(col(Gift.id) == any_(bindparam("gift_ids", type_=ARRAY(Uuid))), IS_VISIBLE_GIFT)
-    .subquery()
+SELECT_VISIBLE_GIFTS = CompiledStatement(
+    select_gift_rows(
+        select(Gift)
+        .where(col(Gift.id) == any_(bindparam("gift_ids", type_=ARRAY(Uuid))), IS_VISIBLE_GIFT)
+        .subquery()
+    )
 )
 
 
@@ -115,8 +122,8 @@ def build_reaction_fields(counts: list[list[Any]] | None) -> list[dict[str, Any]
     ]
 
 
-def build_gift_fields(row: Row[Any], public_url: str) -> dict[str, Any]:
-    """Return GiftResponse's fields. Pydantic validates a page of these in one native call."""
+def build_gift_fields(row: Record, public_url: str) -> dict[str, Any]:
+    """Return GiftResponse's fields, as they appear in JSON."""
     (
         gift_id,
         ref,
@@ -163,9 +170,9 @@ async def list_gifts(
 ) -> list[GiftResponse]:
     """Return those of `gift_ids` that are in the viewer's groups, in the order given."""
     parameters = {"gift_ids": gift_ids, "viewer_id": viewer_id}
-    rows = await execute(session, SELECT_VISIBLE_GIFTS, parameters)
-    gifts = {row.id: GiftResponse(**build_gift_fields(row, public_url)) for row in rows}
-    return [gifts[gift_id] for gift_id in gift_ids if gift_id in gifts]
+    rows = await SELECT_VISIBLE_GIFTS.fetch_rows(session, parameters)
+    gifts = [GiftResponse(**build_gift_fields(row, public_url)) for row in rows]
+    return sorted(gifts, key=lambda gift: gift_ids.index(gift.id))
 
 
 async def list_gifts_by_idempotency_key(

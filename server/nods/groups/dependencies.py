@@ -7,10 +7,10 @@ from sqlalchemy import exists
 from nods.auth.dependencies import BearerCredentials, identify_caller, limit_write_rate
 from nods.auth.sessions import IS_VALID_SESSION, check_session
 from nods.context import DbSession, get_app_context
-from nods.database import execute
+from nods.database import CompiledStatement
 from nods.groups.access import SELECT_MEMBER, GroupNotFoundError, Member, require_admin
 
-SELECT_SIGNED_IN_MEMBER = SELECT_MEMBER.where(exists().where(IS_VALID_SESSION))
+SELECT_SIGNED_IN_MEMBER = CompiledStatement(SELECT_MEMBER.where(exists().where(IS_VALID_SESSION)))
 
 
 async def get_current_member(
@@ -25,12 +25,12 @@ async def get_current_member(
         "session_id": caller.session_id,
         "now": now,
     }
-    row = (await execute(session, SELECT_SIGNED_IN_MEMBER, parameters)).first()
-    if row is None:
+    rows = await SELECT_SIGNED_IN_MEMBER.fetch_rows(session, parameters)
+    if not rows:
         await check_session(session, caller=caller, now=now)
         raise GroupNotFoundError
     limit_write_rate(request, caller)
-    return Member(*row)
+    return Member(*rows[0])
 
 
 CurrentMember = Annotated[Member, Depends(get_current_member)]

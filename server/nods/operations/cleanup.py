@@ -16,7 +16,7 @@ LOCK_KEY = f"job:{JOB_ID}"
 async def run_cleanup_job(context: AppContext) -> None:
     """Delete expired codes, sessions and credentials, unless another worker is doing so."""
     now = context.clock.now()
-    async with context.database.open_transaction() as session:
+    async with context.database.open_transaction(has_timeout=False) as session:
         if await try_lock_key(session, LOCK_KEY):
             await delete_expired_credentials(session, now=now)
             await delete_expired_records(session, now=now)

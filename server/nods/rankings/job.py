@@ -14,10 +14,10 @@ COMMIT_GRACE_PERIOD = timedelta(seconds=20)
 
 
 async def award_due_titles(database: Database, *, now: datetime) -> None:
-    async with database.open_read_session() as session:
+    async with database.open_read_session(has_timeout=False) as session:
         due_weeks = await list_due_weeks(session, now=now)
     for week in due_weeks:
-        async with database.open_transaction() as session:
+        async with database.open_transaction(has_timeout=False) as session:
             await award_group_titles(session, group_id=week.group_id, now=now)
 
 

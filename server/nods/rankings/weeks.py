@@ -1,9 +1,8 @@
 """A week runs from Monday 00:00 in the group's time zone, and is named by that Monday's date."""
 
 from datetime import UTC, date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
 
-from nods.clock import get_local_date
+from nods.clock import get_local_date, load_time_zone
 
 WEEK = timedelta(weeks=1)
 
@@ -18,4 +17,4 @@ def get_week_start(instant: datetime, time_zone: str) -> date:
 
 def get_first_instant(day: date, time_zone: str) -> datetime:
     """Return when `day` begins, in UTC, also where a clock change skips or repeats midnight."""
-    return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
+    return datetime.combine(day, time.min, load_time_zone(time_zone)).astimezone(UTC)

@@ -2,19 +2,21 @@
 
 import re
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, TextClause, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.database import execute
+from nods.connection_pool import Record
+from nods.database import CompiledStatement
 from nods.errors import InvalidCursorError, NotFoundError
 from nods.requests.models import get_request_state
 from nods.requests.schemas import Direction, GiftRequestPage, GiftRequestResponse
 from nods.users.schemas import build_person
 
 PAGE_SIZE = 30
+# One row more than a page shows whether another page follows.
+ROW_COUNT = PAGE_SIZE + 1
 MAX_SEQUENCE_NUMBER = 2**63 - 1
 CURSOR_PATTERN = re.compile(r"(open|closed)\.([0-9]{1,18})")
 
@@ -43,28 +45,38 @@ DIRECTION_CONDITIONS: dict[Direction, str] = {
 }
 
 
-def build_section_query(condition: str) -> TextClause:
-    return text(f"""
-        {REQUESTS_QUERY}
-        WHERE {condition} AND request.sequence_number < :before_sequence_number
-        ORDER BY request.sequence_number DESC LIMIT {PAGE_SIZE + 1}
-    """)
+def build_page_query(condition: str) -> str:
+    """Select the open requests and then the others, each section newest first.
+
+    MATERIALIZED finds the open ones by their own index, rather than among the whole history.
+    """
+    return f"""
+        WITH open_requests AS MATERIALIZED ({REQUESTS_QUERY} WHERE {condition} AND {IS_OPEN})
+        (
+            SELECT true AS is_open, * FROM open_requests WHERE sequence_number < :open_bound
+            UNION ALL
+            SELECT false, * FROM (
+                {REQUESTS_QUERY}
+                WHERE {condition} AND NOT {IS_OPEN} AND request.sequence_number < :closed_bound
+                ORDER BY request.sequence_number DESC LIMIT {ROW_COUNT}
+            ) AS closed_requests
+        )
+        ORDER BY is_open DESC, sequence_number DESC LIMIT {ROW_COUNT}
+    """
 
 
-SELECT_REQUEST = text(f"""
+SELECT_REQUEST = CompiledStatement(f"""
     {REQUESTS_QUERY}
     WHERE request.id = :request_id AND :viewer_id IN (request.from_user_id, request.to_user_id)
 """)
-SELECT_OPEN_REQUESTS = {
-    direction: build_section_query(f"{condition} AND {IS_OPEN}")
-    for direction, condition in DIRECTION_CONDITIONS.items()
-}
-SELECT_CLOSED_REQUESTS = {
-    direction: build_section_query(f"{condition} AND NOT {IS_OPEN}")
+SELECT_PAGE = {
+    direction: CompiledStatement(build_page_query(condition))
     for direction, condition in DIRECTION_CONDITIONS.items()
 }
 COUNT_OPEN_REQUESTS = {
-    direction: text(f"SELECT count(*) {FROM_VISIBLE_REQUESTS} WHERE {condition} AND {IS_OPEN}")
+    direction: CompiledStatement(
+        f"SELECT count(*) {FROM_VISIBLE_REQUESTS} WHERE {condition} AND {IS_OPEN}"
+    )
     for direction, condition in DIRECTION_CONDITIONS.items()
 }
 
@@ -92,7 +104,7 @@ def decode_cursor(cursor: str | None) -> Position:
     return Position(is_open=match[1] == "open", sequence_number=int(match[2]))
 
 
-def build_request(row: Row[Any], now: datetime, public_url: str) -> GiftRequestResponse:
+def build_request(row: Record, now: datetime, public_url: str) -> GiftRequestResponse:
     return GiftRequestResponse(
         id=row.id,
         group_id=row.group_id,
@@ -114,10 +126,10 @@ async def get_request(
 ) -> GiftRequestResponse:
     """To anyone but its two parties, while they are in the group, a request does not exist."""
     parameters = {"request_id": request_id, "viewer_id": viewer_id}
-    row = (await execute(session, SELECT_REQUEST, parameters)).first()
-    if row is None:
+    rows = await SELECT_REQUEST.fetch_rows(session, parameters)
+    if not rows:
         raise NotFoundError("This request isn’t available to you.", code="request_not_found")
-    return build_request(row, now, public_url)
+    return build_request(rows[0], now, public_url)
 
 
 async def list_requests(
@@ -131,24 +143,17 @@ async def list_requests(
 ) -> GiftRequestPage:
     """Incoming requests exclude those from people whom the viewer has blocked."""
     position = decode_cursor(cursor)
-    parameters = {"viewer_id": viewer_id, "now": now}
-
-    async def read_section(statement: TextClause, before_sequence_number: int) -> list[Row[Any]]:
-        bound = {"before_sequence_number": before_sequence_number}
-        return list(await execute(session, statement, parameters | bound))
-
-    open_count = (await execute(session, COUNT_OPEN_REQUESTS[direction], parameters)).scalar_one()
-    rows = []
-    if position.is_open and open_count:
-        rows += await read_section(SELECT_OPEN_REQUESTS[direction], position.sequence_number)
-    if len(rows) <= PAGE_SIZE:
-        closed_bound = MAX_SEQUENCE_NUMBER if position.is_open else position.sequence_number
-        rows += await read_section(SELECT_CLOSED_REQUESTS[direction], closed_bound)
-
-    items = [build_request(row, now, public_url) for row in rows[:PAGE_SIZE]]
+    parameters = {
+        "viewer_id": viewer_id,
+        "now": now,
+        "open_bound": position.sequence_number if position.is_open else 0,
+        "closed_bound": MAX_SEQUENCE_NUMBER if position.is_open else position.sequence_number,
+    }
+    [(open_count,)] = await COUNT_OPEN_REQUESTS[direction].fetch_rows(session, parameters)
+    rows = await SELECT_PAGE[direction].fetch_rows(session, parameters)
     next_cursor = None
     if len(rows) > PAGE_SIZE:
-        next_cursor = encode_cursor(
-            Position(items[-1].state == "open", rows[PAGE_SIZE - 1].sequence_number)
-        )
+        last_row = rows[PAGE_SIZE - 1]
+        next_cursor = encode_cursor(Position(last_row.is_open, last_row.sequence_number))
+    items = [build_request(row, now, public_url) for row in rows[:PAGE_SIZE]]
     return GiftRequestPage(items=items, next_cursor=next_cursor, open_count=open_count)

@@ -2,12 +2,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy.exc import DBAPIError
-
 from nods.auth.models import AuthSession
 from nods.auth.sessions import Caller, decode_token
+from nods.connection_pool import UNAVAILABLE_ERRORS
 from nods.context import AppContext
-from nods.database import PoolTimeoutError
 from nods.errors import UnauthorizedError
 from nods.groups.access import list_group_ids
 from nods.sockets.hub import CloseCode, EventHub, SocketClosedError, Subscriber
@@ -44,5 +42,5 @@ async def read_session_and_groups(
         async with context.database.open_read_session() as session:
             auth_session = await session.get(AuthSession, caller.session_id)
             return auth_session, await list_group_ids(session, user_id=caller.user_id)
-    except (DBAPIError, PoolTimeoutError) as error:
+    except UNAVAILABLE_ERRORS as error:
         raise SocketClosedError(CloseCode.TRY_AGAIN_LATER) from error

@@ -29,7 +29,7 @@ class Me(Person):
     public_url: str
 
 
-def build_photo_url(photo_id: UUID | None, public_url: str) -> str | None:
+def build_photo_url(photo_id: UUID | str | None, public_url: str) -> str | None:
     return None if photo_id is None else f"{public_url}/photos/{photo_id}"
 
 

@@ -46,7 +46,7 @@ async def create_population(settings, user_count):
     now = datetime.now(UTC)
     joined_at = now - timedelta(days=60)
     database = Database(settings)
-    async with database.open_transaction() as session:
+    async with database.open_transaction(has_timeout=False) as session:
         users = [
             await create_user(session, email=f"client{index}@example.com", now=joined_at)
             for index in range(user_count)

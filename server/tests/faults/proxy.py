@@ -13,12 +13,14 @@ class FaultProxy:
 
     With `response_drop_rate`, that share of upstream chunks is discarded and the connection
     reset, so the upstream has acted on a request whose outcome the client never learns.
+    With `is_unresponsive`, connections stay open and nothing is forwarded.
     """
 
     def __init__(self, upstream_host, upstream_port, *, seed):
         self.port = None
         self.response_drop_rate = 0.0
         self.is_refusing = False
+        self.is_unresponsive = False
         self.dropped_response_count = 0
         self.cut_connection_count = 0
         self._upstream_address = (upstream_host, upstream_port)
@@ -68,6 +70,7 @@ class FaultProxy:
                 if is_response and self._random.random() < self.response_drop_rate:
                     self.dropped_response_count += 1
                     break
-                writer.write(chunk)
-                await writer.drain()
+                if not self.is_unresponsive:
+                    writer.write(chunk)
+                    await writer.drain()
         writer.close()

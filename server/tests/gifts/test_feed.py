@@ -1,6 +1,7 @@
 import pytest
 
-from tests.helpers import assert_error
+from nods.gifts.schemas import FeedPage
+from tests.helpers import assert_error, get_json
 
 
 def get_reasons(page):
@@ -21,6 +22,15 @@ def send_numbered_gifts(api, ann, bo, group_id):
 
 def test_empty_feed_has_no_cursor(ann, group_id):
     assert ann.get_feed(group_id) == {"items": [], "nextCursor": None}
+
+
+def test_feed_page_matches_its_schema(ann, bo, group_id):
+    gift = get_json(ann.give(group_id, bo))["gift"]
+    bo.post(f"/gifts/{gift['id']}/reactions", json={"emoji": "🎉", "hasReacted": True})
+
+    page = ann.get_feed(group_id)
+
+    assert FeedPage.model_validate(page).model_dump(mode="json") == page
 
 
 def test_feed_is_ordered_by_time_newest_first(api, ann, bo, group_id):

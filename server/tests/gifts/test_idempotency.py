@@ -1,4 +1,5 @@
 from tests.helpers import assert_error, get_json
+from tests.locks import block_until_session_timeout
 
 
 def find_gifts(user, key):
@@ -70,8 +71,8 @@ def test_lookup_ignores_another_users_key(ann, bo, group_id):
     assert find_gifts(bo, "key") == []
 
 
-def test_gift_past_the_commit_deadline_is_rolled_back(api, ann, bo, group_id, monkeypatch):
-    monkeypatch.setattr("nods.context.COMMIT_DEADLINE_SECONDS", 0)
+def test_gift_past_the_session_timeout_is_rolled_back(api, ann, bo, group_id):
+    with block_until_session_timeout(api, bo):
+        assert_error(ann.give(group_id, bo), 503, "service_unavailable")
 
-    assert_error(ann.give(group_id, bo), 503, "service_unavailable")
     assert api.count_rows("gifts") == api.count_rows("idempotency_keys") == 0

@@ -13,6 +13,7 @@ from tests.actions import (
     pay_request,
 )
 from tests.helpers import assert_error, get_json, run_concurrently
+from tests.locks import block_until_session_timeout
 
 
 @pytest.fixture
@@ -77,10 +78,10 @@ def test_expired_request_cannot_be_paid(api, bo, gift_request):
     assert_error(pay_request(bo, gift_request), 409, "request_expired")
 
 
-def test_payment_past_the_commit_deadline_leaves_the_request_open(bo, gift_request, monkeypatch):
-    monkeypatch.setattr("nods.context.COMMIT_DEADLINE_SECONDS", 0)
+def test_payment_past_the_session_timeout_leaves_the_request_open(api, bo, gift_request):
+    with block_until_session_timeout(api, bo):
+        assert_error(pay_request(bo, gift_request), 503, "service_unavailable")
 
-    assert_error(pay_request(bo, gift_request), 503, "service_unavailable")
     assert get_request(bo, gift_request)["state"] == "open"
 
 
