@@ -1,6 +1,6 @@
 """The two statements of a gift's transaction, built once because they are the hottest writes."""
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, column, exists, select, text
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, cast, column, exists, select, text
 from sqlmodel import col
 
 from nods.database import CompiledStatement
@@ -22,6 +22,9 @@ CLAIMED_KEY = (
     .cte("claimed_key")
 )
 
+# The subquery hides the array's length, for which PostgreSQL would otherwise plan each call anew.
+USER_IDS = cast(select(bindparam("user_ids")).scalar_subquery(), ARRAY(Uuid))
+
 # Claims the key, then locks the active members among `user_ids` in id order. Locking the
 # memberships too makes PostgreSQL return their values as of the lock, not of the statement's start.
 LOCK_PARTICIPANTS = CompiledStatement(
@@ -37,7 +40,7 @@ LOCK_PARTICIPANTS = CompiledStatement(
         *build_delivery_columns("gift_received"),
     )
     .where(
-        col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+        col(User.id) == any_(USER_IDS),
         col(Membership.user_id) == User.id,
         col(Membership.group_id) == bindparam("group_id"),
         IS_ACTIVE_MEMBERSHIP,
