@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from functools import cache
 from typing import Protocol
 from zoneinfo import ZoneInfo
@@ -19,3 +19,8 @@ class SystemClock:
 
 def get_local_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(load_time_zone(time_zone)).date()
+
+
+def get_first_instant(day: date, time_zone: str) -> datetime:
+    """Return when `day` begins, in UTC, also where a clock change skips or repeats midnight."""
+    return datetime.combine(day, time.min, load_time_zone(time_zone)).astimezone(UTC)

@@ -1,14 +1,13 @@
 """Groups and member lists as one viewer sees them. Nothing here writes."""
 
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from nods.clock import get_local_date
+from nods.clock import get_first_instant, get_local_date
 from nods.database import execute
 from nods.groups.access import GroupNotFoundError
 from nods.groups.schemas import GroupResponse, LatestGift, MemberResponse
@@ -119,9 +118,7 @@ def build_group(row: Row[Any], now: datetime, public_url: str) -> GroupResponse:
         name=row.name,
         time_zone=row.time_zone,
         today=today,
-        day_ends_at=datetime.combine(
-            today + timedelta(days=1), time.min, ZoneInfo(row.time_zone)
-        ).astimezone(UTC),
+        day_ends_at=get_first_instant(today + timedelta(days=1), row.time_zone),
         leaderboard_on=row.leaderboard_on,
         invites_admin_only=row.invites_admin_only,
         member_count=row.member_count,

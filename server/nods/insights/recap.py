@@ -3,12 +3,13 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from nods.clock import get_first_instant
 from nods.database import execute
 from nods.gifts.tags import list_top_tags
 from nods.groups.access import Member
 from nods.groups.models import Group
 from nods.insights.schemas import RecapResponse, RecapWeek
-from nods.rankings.weeks import WEEK, get_first_instant, get_week_start
+from nods.rankings.weeks import WEEK, get_week_start
 from nods.users.schemas import build_person
 
 WEEK_COUNT = 8

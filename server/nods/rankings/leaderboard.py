@@ -4,13 +4,14 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from nods.clock import get_first_instant
 from nods.database import execute
 from nods.errors import ForbiddenError
 from nods.events.service import build_group_event, publish_events
 from nods.groups.access import Member
 from nods.groups.service import lock_group_as_admin
 from nods.rankings.schemas import LeaderboardEntry, LeaderboardPeriod, LeaderboardResponse
-from nods.rankings.weeks import get_first_instant, get_week_start
+from nods.rankings.weeks import get_week_start
 from nods.users.schemas import build_photo_url
 
 RANKING_QUERY = """

@@ -6,12 +6,13 @@ from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.advisory_locks import lock_key
+from nods.clock import get_first_instant
 from nods.database import execute
 from nods.events.service import build_group_event, publish_events
 from nods.groups.access import Member
 from nods.rankings.models import WeeklyTitle
 from nods.rankings.schemas import TitleResponse, TitlesResponse
-from nods.rankings.weeks import WEEK, get_first_instant, get_monday, get_week_start
+from nods.rankings.weeks import WEEK, get_monday, get_week_start
 from nods.rankings.winners import compute_winners
 from nods.users.schemas import build_photo_url
 

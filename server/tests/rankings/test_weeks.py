@@ -4,8 +4,9 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from nods.clock import get_first_instant
 from nods.groups.schemas import TIME_ZONE_NAMES
-from nods.rankings.weeks import WEEK, get_first_instant, get_week_start
+from nods.rankings.weeks import WEEK, get_week_start
 
 
 @pytest.mark.parametrize(
