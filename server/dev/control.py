@@ -88,7 +88,6 @@ async def create_dev_session(
 
 
 @router.post("/scenarios")
-async def create_dev_scenario(
-    body: Scenario, session: DbSession, context: Context, now: Now
-) -> ScenarioResponse:
-    return await create_scenario(session, scenario=body, settings=context.settings, now=now)
+async def create_dev_scenario(body: Scenario, context: Context, now: Now) -> ScenarioResponse:
+    async with context.database.open_transaction(has_timeout=False) as session:
+        return await create_scenario(session, scenario=body, settings=context.settings, now=now)
