@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { createFakeAdapters } from "../../../dev/Fakes/createFakeAdapters";
 import { enterCode, requestCode, signIn } from "../../../dev/Testing/accountActions";
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
-import { pressButton, typeText } from "../../../dev/Testing/screenActions";
+import { pressButton, typeText, waitForRoute } from "../../../dev/Testing/screenActions";
 
 const getCodeInput = () => screen.getByLabelText("Six-digit code");
 const findGroupsTab = () => screen.findByText(/^Hello, /);
@@ -203,4 +203,14 @@ test("an unreadable secure storage starts the app at the email form", async () =
   await renderApp({ adapters });
 
   expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+});
+
+test("a session whose profile cannot load can sign out", async () => {
+  server.drop("GET /me");
+  const app = await renderApp({ user: server.addUser() });
+  await screen.findByText("Can’t reach Nods");
+
+  await pressButton("Sign out");
+
+  await waitForRoute(app, "Welcome");
 });
