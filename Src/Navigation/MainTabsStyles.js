@@ -9,6 +9,7 @@ export default createThemedStyles((theme) => ({
     fontFamily: theme.fonts.medium,
   },
   badge: {
+    end: -theme.spacing.sm,
     backgroundColor: theme.colors.error,
     color: theme.colors.card,
     fontFamily: theme.fonts.semibold,

@@ -6,6 +6,8 @@ export default createThemedStyles(({ colors, radii, spacing, touchTarget }) => (
     minWidth: touchTarget,
     maxWidth: "100%",
     justifyContent: "center",
+    // Keeps wrapped rows apart once large text makes the pill as tall as the target.
+    paddingVertical: spacing.xs / 2,
   },
   pill: {
     flexDirection: "row",

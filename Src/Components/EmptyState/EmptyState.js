@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useIsNarrow } from "../../Theme/useIsNarrow";
 import AppText from "../AppText/AppText";
 import Button from "../Button/Button";
 import Coin from "../Coin/Coin";
@@ -18,7 +19,8 @@ export default function EmptyState({
   compact = false,
 }) {
   const styles = useStyles();
-  const discSize = compact ? 88 : 148;
+  const isNarrow = useIsNarrow();
+  const discSize = compact || isNarrow ? 88 : 148;
 
   return (
     <View style={[styles.container, !compact && styles.fullHeight]}>

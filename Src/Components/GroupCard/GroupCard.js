@@ -53,6 +53,7 @@ function LatestGift({ group, viewer }) {
 export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, onInvite, style }) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const hasOneMember = group.memberCount === 1;
   const memberCountText = formatCount(group.memberCount, "member");
 
   return (
@@ -99,7 +100,7 @@ export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, on
                 label="Invite"
                 aria-label={`Invite to ${group.name}`}
                 icon="account-plus-outline"
-                variant="outline"
+                variant={hasOneMember ? "primary" : "outline"}
                 size="medium"
                 onPress={onInvite}
                 style={styles.flexible}
@@ -108,6 +109,7 @@ export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, on
                 label="Give"
                 aria-label={`Give in ${group.name}`}
                 icon="gift-outline"
+                variant={hasOneMember ? "outline" : "primary"}
                 size="medium"
                 onPress={onGive}
                 style={styles.flexible}

@@ -30,7 +30,8 @@ export default function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight - spacing.lg > bodyHeight;
+  // A body that does not scroll holds a list, which runs under the footer.
+  const isOverflowing = !scroll || contentHeight - spacing.lg > bodyHeight;
   const isNavy = tone === "navy";
   const bottomPadding = useBottomPadding();
 
@@ -67,7 +68,7 @@ export default function Screen({
             style={[
               styles.footer,
               !isNavy && styles.opaqueFooter,
-              !isNavy && isOverflowing && styles.dividedFooter,
+              isOverflowing && (isNavy ? styles.dividedNavyFooter : styles.dividedFooter),
               { paddingBottom: bottomPadding },
             ]}
           >

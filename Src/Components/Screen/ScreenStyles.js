@@ -7,11 +7,14 @@ export default createThemedStyles(({ colors, spacing }) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   centered: { justifyContent: "center" },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  opaqueFooter: {
+  footer: {
     borderTopWidth: 1,
-    borderTopColor: colors.background,
-    backgroundColor: colors.background,
+    borderTopColor: "transparent",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
   },
+  opaqueFooter: { backgroundColor: colors.background },
   dividedFooter: { borderTopColor: colors.inputBorder },
+  dividedNavyFooter: { borderTopColor: colors.navyBorder },
 }));

@@ -45,7 +45,12 @@ export default function FeedHighlights({
         </View>
         <Icon name="chevron-right" color="onGoldTint" />
       </Card>
-      <Card padded={false} aria-label="Recap" onPress={onOpenRecap} style={styles.recapTile}>
+      <Card
+        padded={false}
+        aria-label="Recap"
+        onPress={onOpenRecap}
+        style={[styles.recapTile, hasLargeText && styles.wideRecapTile]}
+      >
         <Icon name="chart-box-outline" />
         <AppText variant="caption" weight="semibold" color="primary">
           Recap

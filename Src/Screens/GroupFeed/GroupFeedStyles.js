@@ -49,6 +49,7 @@ export default createThemedStyles(({ colors, radii, shadows, spacing, touchTarge
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  wideRecapTile: { flexDirection: "row", gap: spacing.sm },
 
   giveButton: {
     position: "absolute",

@@ -7,7 +7,7 @@ export default createThemedStyles(({ spacing }) => ({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   inviteTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
   inviteActions: { flexDirection: "row", marginEnd: -spacing.sm },

@@ -5,7 +5,6 @@ import Button from "../../Components/Button/Button";
 import Dialog from "../../Components/Dialog/Dialog";
 import { useInviteActions } from "../../Hooks/Invites/useInviteActions";
 import { useMe } from "../../Hooks/Shared/useMe";
-import { formatDateTime } from "../../Utils/dates";
 import { formatInviteName, formatInviteStatus } from "../../Utils/invites";
 import { getFirstName } from "../../Utils/names";
 import { canInvite } from "../../Utils/permissions";
@@ -31,7 +30,7 @@ export default function InviteRow({ group, invite }) {
         </AppText>
         {invite.reusable && (
           <AppText variant="caption" color="textSecondary" align="left">
-            From {getFirstName(invite.invitedBy.displayName)}, {formatDateTime(invite.lastSentAt)}
+            From {getFirstName(invite.invitedBy.displayName)}
           </AppText>
         )}
         {canResend && resendTime && (

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 
 import AppText from "../../Components/AppText/AppText";
-import Button from "../../Components/Button/Button";
 import Card from "../../Components/Card/Card";
 import Chip from "../../Components/Chip/Chip";
 import EmptyState from "../../Components/EmptyState/EmptyState";
@@ -63,12 +62,11 @@ function NotThankedLately({ groupId, suggestions, onGive }) {
           key={getPersonId(person)}
           member={person}
           trailing={
-            <Button
+            <Chip
+              accent
               label="Give"
               aria-label={`Give to ${formatDistinctName(person)}`}
               icon="gift-outline"
-              variant="outline"
-              size="medium"
               onPress={() => onGive(getPersonId(person))}
             />
           }

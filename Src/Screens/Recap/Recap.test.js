@@ -31,6 +31,14 @@ test("omits the weeks before the group existed", async () => {
   expect(screen.queryByLabelText(/^Week of 28 December/)).not.toBeOnTheScreen();
 });
 
+test("a group's first week has a count and no chart", async () => {
+  await renderRecap({ firstWeekStart: "2027-01-11" });
+
+  await screen.findByText(/^The chart starts on Monday/);
+
+  expect(screen.queryByLabelText(/^This week:/)).not.toBeOnTheScreen();
+});
+
 test("a suggested person who shares a full name shows when they joined", async () => {
   const { ann, bo, priya, group } = seedGroup();
   server.addGift({ group, fromUser: ann, toUser: bo, createdAt: THIS_WEEK });

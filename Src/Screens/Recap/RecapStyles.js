@@ -3,7 +3,7 @@ import { createThemedStyles } from "../../Theme/theme";
 export default createThemedStyles(({ colors, radii, spacing }) => ({
   strip: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-end",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
@@ -14,8 +14,14 @@ export default createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.primaryTint,
   },
   texts: { flex: 1 },
-  chart: { flexDirection: "row", alignItems: "flex-end", padding: spacing.md },
-  column: { flex: 1, alignItems: "center", gap: spacing.xs },
+  chart: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "center",
+    padding: spacing.md,
+  },
+  firstWeekNote: { padding: spacing.lg },
+  column: { flex: 1, maxWidth: 80, alignItems: "center", gap: spacing.xs },
   bar: { width: "66%", maxWidth: 56, borderRadius: 6 },
   barLabel: { lineHeight: 15 },
   participation: { gap: spacing.sm },

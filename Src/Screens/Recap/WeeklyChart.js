@@ -76,16 +76,22 @@ export default function WeeklyChart({ weeks }) {
           </AppText>
         </View>
       </View>
-      <View style={styles.chart}>
-        {weeks.map((week, index) => (
-          <WeekBar
-            key={week.weekStart}
-            week={week}
-            maxCount={Math.max(...counts)}
-            isCurrent={index === weeks.length - 1}
-          />
-        ))}
-      </View>
+      {weeks.length === 1 ? (
+        <AppText color="textSecondary" style={styles.firstWeekNote}>
+          The chart starts on Monday, when there’s a second week to compare.
+        </AppText>
+      ) : (
+        <View style={styles.chart}>
+          {weeks.map((week, index) => (
+            <WeekBar
+              key={week.weekStart}
+              week={week}
+              maxCount={Math.max(...counts)}
+              isCurrent={index === weeks.length - 1}
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions } from "react-native";
 
 import Chip from "../../Components/Chip/Chip";
 import Gradient from "../../Components/Gradient/Gradient";
@@ -7,17 +6,15 @@ import Icon from "../../Components/Icon/Icon";
 import IconButton from "../../Components/IconButton/IconButton";
 import SettingsRow from "../../Components/SettingsRow/SettingsRow";
 import { useTheme } from "../../Theme/theme";
+import { useIsNarrow } from "../../Theme/useIsNarrow";
 import { formatAmount } from "../../Utils/amounts";
 import useStyles from "./YouStyles";
-
-// Below this width, relative to the font scale, a labelled button leaves no room for the name.
-const MIN_WIDTH_FOR_LABEL = 360;
 
 export default function CardRow({ group, tier, isAdding, onAddToWallet }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { gradient, text: color } = useTheme().tiers[tier];
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const givingText = `${formatAmount(group.givingBalance)} to give`;
   const receivedText = `${formatAmount(group.receivedBalance)} received`;
   const walletLabel = `Add to Wallet: ${group.name}`;
@@ -36,10 +33,10 @@ export default function CardRow({ group, tier, isAdding, onAddToWallet }) {
       chevron={false}
       onPress={() => navigation.navigate("Card", { groupId: group.id })}
       trailing={
-        width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
-          <Chip accent label="Add to Wallet" aria-label={walletLabel} {...walletProps} />
-        ) : (
+        isNarrow ? (
           <IconButton label={walletLabel} {...walletProps} />
+        ) : (
+          <Chip accent label="Add to Wallet" aria-label={walletLabel} {...walletProps} />
         )
       }
     />

@@ -31,8 +31,9 @@ export default function CodeEntry({ navigation, route }) {
           Check your email
         </AppText>
         <AppText color="textSecondary">
-          Enter the code we sent to <AppText variant="label">{route.params.email}</AppText>. It
-          works for {entry.lifetimeMinutes} minutes.
+          Enter the code we sent to{"\n"}
+          <AppText variant="label">{route.params.email}</AppText>
+          {"\n"}It works for {entry.lifetimeMinutes} minutes.
         </AppText>
       </View>
       <CodeInput
