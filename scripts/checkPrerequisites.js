@@ -1,7 +1,7 @@
 const fs = require("node:fs");
 const net = require("node:net");
 
-const DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/nods_dev";
+const { getDatabaseUrl } = require("./databaseUrl");
 
 function exitWithError(message) {
   console.error(message);
@@ -14,7 +14,7 @@ if (!fs.existsSync("server/.venv/bin/python")) {
   );
 }
 
-const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+const databaseUrl = getDatabaseUrl();
 const host = databaseUrl.hostname;
 const port = Number(databaseUrl.port || 5432);
 

@@ -1,6 +1,8 @@
 const { existsSync } = require("node:fs");
 const path = require("node:path");
 
+const { getDatabaseUrl } = require("../../scripts/databaseUrl");
+
 const { env } = process;
 
 // In order of preference: the headless shell loads a page with half the CPU time.
@@ -10,7 +12,6 @@ const CHROMIUM_COMMANDS = [
   "chromium-browser",
   "google-chrome",
 ];
-const DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/nods_dev";
 
 const apiPort = Number(env.E2E_API_PORT ?? 8100);
 const appPort = Number(env.E2E_APP_PORT ?? 8101);
@@ -27,8 +28,8 @@ function findChromium() {
 }
 
 /** A database of this run's own, on the server that DATABASE_URL names. */
-function getDatabaseUrl() {
-  const url = new URL(env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+function buildRunDatabaseUrl() {
+  const url = getDatabaseUrl();
   url.pathname = `nods_e2e_${apiPort}_${process.pid}`;
   return url.href;
 }
@@ -40,5 +41,5 @@ module.exports = {
   appUrl: env.E2E_APP_URL ?? `http://localhost:${appPort}`,
   shouldExportApp: !env.E2E_APP_URL,
   chromiumPath: env.CHROMIUM_PATH ?? findChromium(),
-  databaseUrl: getDatabaseUrl(),
+  databaseUrl: buildRunDatabaseUrl(),
 };
