@@ -12,9 +12,11 @@ const apiServer = {
 };
 
 const appServer = {
-  command: "npx expo export --platform web --max-workers 2 && node ../e2e/support/serveExport.js",
+  command:
+    "npx expo export --platform web --no-minify --max-workers 2 && node ../e2e/support/serveExport.js",
   cwd: "dev",
-  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  // Headless mode turns on EXPO_NO_WEB_SETUP, which skips a dependency check with a warning.
+  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_WEB_SETUP: "0" },
   url: settings.appUrl,
   timeout: 600_000,
 };
