@@ -14,18 +14,40 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "standard-navigation",
 ];
 
+// Large CommonJS builds inside those packages, which Babel would only reprint.
+const PRECOMPILED_PATHS = ["/Renderer/implementations/", "/expo/virtual/streams"];
+
+// A global lookup in the sandbox goes through a slow interceptor; a module argument does not.
+const INJECTED_GLOBALS = [
+  "Array",
+  "Boolean",
+  "Error",
+  "JSON",
+  "Map",
+  "Math",
+  "Number",
+  "Object",
+  "Promise",
+  "Reflect",
+  "Set",
+  "String",
+  "WeakMap",
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
     modulePathIgnorePatterns: ["<rootDir>/server/.venv", "/dist/_expo/"],
-    // A global lookup in the sandbox goes through a slow interceptor; a module argument does not.
-    sandboxInjectedGlobals: ["Array", "Error", "Map", "Math", "Object", "Set", "String", "Symbol"],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     testMatch: ["<rootDir>/**/*.test.js"],
     setupFiles: ["<rootDir>/dev/Testing/mockNativeModules.js"],
     setupFilesAfterEnv: ["<rootDir>/dev/Testing/setUpTests.js"],
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
+      ...PRECOMPILED_PATHS,
+    ],
   };
 }
 
@@ -34,5 +56,4 @@ module.exports = {
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
-  workerIdleMemoryLimit: "1500MB",
 };

@@ -15,5 +15,3 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-// A CSS parser of 130 modules, which the QR code imports only for SVG logos.
-jest.mock("react-native-svg/css", () => ({}));

@@ -1,12 +1,35 @@
 import { format } from "node:util";
 
 import { configure } from "@testing-library/react-native";
+import React from "react";
+import jsxRuntime from "react/jsx-runtime";
+
+const ELEMENT_FACTORIES = [
+  [React, "createElement"],
+  [jsxRuntime, "jsx"],
+  [jsxRuntime, "jsxs"],
+];
+
+// Node's default. With Jest's 100 frames, each failed poll of a query is slow.
+const STACK_TRACE_LIMIT = 10;
+
+function disableStackTraces(createElement) {
+  return (...args) => {
+    Error.stackTraceLimit = 0;
+    const element = createElement(...args);
+    Error.stackTraceLimit = STACK_TRACE_LIMIT;
+    return element;
+  };
+}
+
+Error.stackTraceLimit = STACK_TRACE_LIMIT;
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// React's development build captures a stack for each element, which dominates a screen test at
-// Jest's limit of 100 frames. This is Node's default; jest-expo finds its mocks by the stack too.
-Error.stackTraceLimit = 10;
+// React's development build captures a stack trace for each element, a fifth of a screen test.
+for (const [module, functionName] of ELEMENT_FACTORIES) {
+  module[functionName] = disableStackTraces(module[functionName]);
+}
 
 // redux-persist's write interval and RTK Query's cache expiry can outlive the last test of a file,
 // and must not keep its worker from exiting.
