@@ -30,7 +30,8 @@ async function saveStableScreenshot(page, name) {
 async function listViolations(impacts) {
   const { violations } = await window.axe.run({ resultTypes: ["violations"], elementRef: true });
 
-  // This rule takes an avatar's initials and the tab bar's badge for part of the visible label.
+  // This rule counts aria-hidden initials and the tab badge as label text. Rows with an avatar
+  // also have a spoken summary as their label.
   const hasDecorativeText = (element) =>
     element.matches("a[role=tab]") ||
     [...element.querySelectorAll("[aria-hidden=true]")].some((node) =>
