@@ -60,10 +60,14 @@ export function markDuplicateNames(members) {
     const name = foldText(member.displayName);
     membersByName.set(name, [...(membersByName.get(name) ?? []), member]);
   }
+  const patternsByName = new Map(
+    [...membersByName]
+      .filter(([, sameNameMembers]) => sameNameMembers.length > 1)
+      .map(([name, sameNameMembers]) => [name, findDistinctPattern(sameNameMembers)]),
+  );
   return members.map((member) => {
-    const duplicates = membersByName.get(foldText(member.displayName));
-    if (duplicates.length === 1) return member;
-    return { ...member, joinLabel: format(member.joinedAt, findDistinctPattern(duplicates)) };
+    const pattern = patternsByName.get(foldText(member.displayName));
+    return pattern ? { ...member, joinLabel: format(member.joinedAt, pattern) } : member;
   });
 }
 
