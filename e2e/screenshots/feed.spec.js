@@ -1,8 +1,9 @@
 const { openFeed, scrollFeed, signInWithEmail } = require("../support/actions");
 const { captureContent, captureState } = require("../support/capture");
-const { delayCalls, dropCalls, goOffline, goOnline, setFontScale } = require("../support/device");
+const { delayCalls, dropCalls, goOffline, setFontScale } = require("../support/device");
 const { tapNotification } = require("../support/fakes");
 const { expect, test } = require("../support/fixtures");
+const { captureFormStates } = require("../support/formStates");
 const { getButton } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
 const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
@@ -44,15 +45,11 @@ test("first group", async ({ api, openApp }) => {
   await page.getByRole("textbox", { name: "Group name" }).fill("Harbour Café");
   await captureContent(page, "create-group");
 
-  await goOffline(page);
-  await captureState(page, "create-group-offline");
-  await goOnline(page);
-
-  const restoreCalls = await dropCalls(page, /^\/groups$/);
-  await getButton(page, "Create group").click();
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await captureState(page, "create-group-error");
-  await restoreCalls();
+  await captureFormStates(page, {
+    name: "create-group",
+    pathPattern: /^\/groups$/,
+    submitLabel: "Create group",
+  });
 
   await getButton(page, "Create group").click();
   await expect(page.getByText("It’s just you so far")).toBeVisible();

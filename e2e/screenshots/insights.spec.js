@@ -1,7 +1,7 @@
 const { openFeed, openSettings, pressDialogButton } = require("../support/actions");
 const { captureContent, captureState } = require("../support/capture");
-const { dropCalls, goOffline, goOnline } = require("../support/device");
 const { expect, test } = require("../support/fixtures");
+const { captureFormStates } = require("../support/formStates");
 const { getButton, getText } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
 const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
@@ -157,15 +157,11 @@ test("reporting and blocking a member", async ({ api, openApp }) => {
   await getButton(page, "Report").click();
   await expect(getButton(page, "Close sheet")).toBeHidden();
   await captureContent(page, "report");
-  await goOffline(page);
-  await captureState(page, "report-offline");
-  await goOnline(page);
-
-  const restoreCalls = await dropCalls(page, /^\/reports$/);
-  await getButton(page, "Send report").click();
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await captureState(page, "report-error");
-  await restoreCalls();
+  await captureFormStates(page, {
+    name: "report",
+    pathPattern: /^\/reports$/,
+    submitLabel: "Send report",
+  });
 
   await getButton(page, "Send report").click();
   await expect(getButton(page, "Done")).toBeVisible();

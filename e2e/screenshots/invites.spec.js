@@ -1,6 +1,7 @@
 const { captureContent, captureState } = require("../support/capture");
 const { delayCalls, dropCalls, goOffline, goOnline, openLink } = require("../support/device");
 const { expect, test } = require("../support/fixtures");
+const { captureFormStates } = require("../support/formStates");
 const { getButton, getText } = require("../support/locators");
 const { createInvite, createOutsider, EXTREME_SCENARIO } = require("../support/scenarios");
 
@@ -19,15 +20,11 @@ test("invite sheet", async ({ api, openApp }) => {
   await captureState(page, "invite-sheet-invalid");
 
   await page.getByRole("tab", { name: "Link for everyone" }).click();
-  await goOffline(page);
-  await captureState(page, "invite-sheet-offline");
-  await goOnline(page);
-
-  const restoreCalls = await dropCalls(page, /^\/invites$/);
-  await getButton(page, "Show QR code").click();
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await captureState(page, "invite-sheet-error");
-  await restoreCalls();
+  await captureFormStates(page, {
+    name: "invite-sheet",
+    pathPattern: /^\/invites$/,
+    submitLabel: "Show QR code",
+  });
 
   await getButton(page, "Retry").click();
   await expect(page.getByRole("img", { name: /^QR code/ })).toBeVisible();
