@@ -21,6 +21,11 @@ const SWITCH_CSS = `
   div:has(> [role="switch"]:checked) > div:nth-child(2) { left: 22px; }
 `;
 
+// A covered screen keeps its layout on a phone. Without one, its list mounts every row.
+const COVERED_SCREEN_CSS = `
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+`;
+
 /** Supplies what react-native-web lacks, and limits the page to a phone's width. */
 export function preparePreview() {
   enableFontScaling();
@@ -40,7 +45,6 @@ export function preparePreview() {
     if (key === "Escape") [...backListeners].reverse().some((listener) => listener());
   });
 
-  document.head.append(
-    Object.assign(document.createElement("style"), { textContent: PHONE_FRAME_CSS + SWITCH_CSS }),
-  );
+  const textContent = PHONE_FRAME_CSS + SWITCH_CSS + COVERED_SCREEN_CSS;
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
 }
