@@ -49,7 +49,13 @@ module.exports = defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: settings.chromiumPath,
-      args: ["--disable-background-networking", "--disable-component-update", "--no-pings"],
+      args: [
+        "--disable-background-networking",
+        "--disable-component-update",
+        "--no-pings",
+        // The pages of a context share one renderer process; see contextPool.js.
+        "--process-per-site",
+      ],
     },
   },
   webServer: settings.shouldExportApp ? [apiServer, appServer] : [apiServer],

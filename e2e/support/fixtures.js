@@ -1,9 +1,7 @@
 const { expect, test: baseTest } = require("@playwright/test");
 
 const { createApiClient } = require("./apiClient");
-const { configurePreview } = require("./device");
-
-const { apiUrl, appUrl } = require("./settings");
+const { createContextPool } = require("./contextPool");
 
 // Chromium logs each refused or dropped call, which tests cause on purpose.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
@@ -12,11 +10,6 @@ const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/
 const SHEET_WARNING = "could not find scrollable ref!";
 
 const isExpectedLog = (text) => NETWORK_LOG_PATTERN.test(text) || text === SHEET_WARNING;
-
-function createStorageState(member) {
-  const localStorage = member ? [{ name: "sessionToken", value: member.token }] : [];
-  return { cookies: [], origins: [{ origin: appUrl, localStorage }] };
-}
 
 function collectErrors(page, errorMessages) {
   page.on("pageerror", (error) => errorMessages.push(error.stack));
@@ -43,21 +36,24 @@ function waitForSocket(page) {
 const test = baseTest.extend({
   api: ({ request }, provide) => provide(createApiClient(request)),
 
+  contextPool: [({ browser }, provide) => provide(createContextPool(browser)), { scope: "worker" }],
+
   /**
    * `openApp(member?, {link?, beforeLoad?})` starts the app on a phone of its own and returns the
    * page. `member` signs it in, `link` is the URL that launches it, `beforeLoad(page)` runs first.
    */
-  openApp: async ({ browser }, provide) => {
-    const contexts = [];
+  openApp: async ({ contextPool, timezoneId }, provide) => {
+    const pagePromises = [];
     const errorMessages = [];
 
     await provide(async (member, { link, beforeLoad } = {}) => {
-      const context = await browser.newContext({ storageState: createStorageState(member) });
-      contexts.push(context);
-      await context.addInitScript(configurePreview, apiUrl);
-      // A Metro server named by E2E_APP_URL would reload the page whenever a file is saved.
-      await context.routeWebSocket(/\/(hot|message)$/, () => {});
-      const page = await context.newPage();
+      const pagePromise = contextPool.openPage({
+        index: pagePromises.length,
+        timezoneId,
+        sessionToken: member?.token,
+      });
+      pagePromises.push(pagePromise);
+      const page = await pagePromise;
       collectErrors(page, errorMessages);
       observeSockets(page);
       await beforeLoad?.(page);
@@ -65,7 +61,7 @@ const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(pagePromises.map(async (pagePromise) => (await pagePromise).close()));
     expect(errorMessages, "uncaught exceptions and console errors or warnings").toEqual([]);
   },
 });
