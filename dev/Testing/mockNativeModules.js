@@ -4,6 +4,7 @@ import "@shopify/flash-list/jestSetup";
 jest.dontMock("@shopify/flash-list");
 
 jest.mock("@gorhom/bottom-sheet", () => require("./Mocks/bottomSheet"));
+jest.mock("react-native", () => require("./Mocks/reactNative"));
 jest.mock("react-native-gesture-handler", () => ({
   GestureHandlerRootView: require("react-native").View,
 }));
