@@ -17,17 +17,20 @@ from nods.text import fold_text
 
 # `re` has no class for combining marks, so they are replaced by NUL before matching.
 TAG_PATTERN = re.compile(r"(?<![^\W_])#(\w[\w\0]*(?:-+[\w\0]+)*)")
+NON_ASCII_CHARACTER = re.compile(r"[^\0-\x7f]")
 MAX_TAG_LENGTH = 100
 RECENT_TAG_USE_COUNT = 5000
+
+
+def mask_combining_mark(match: re.Match[str]) -> str:
+    return "\0" if unicodedata.category(match[0]).startswith("M") else match[0]
 
 
 def extract_tags(text: str) -> dict[str, str]:
     """Map each folded tag in `text` to its first spelling, both without the "#"."""
     if "#" not in text:
         return {}
-    masked_text = "".join(
-        "\0" if unicodedata.category(character).startswith("M") else character for character in text
-    )
+    masked_text = NON_ASCII_CHARACTER.sub(mask_combining_mark, text)
     tags: dict[str, str] = {}
     for match in TAG_PATTERN.finditer(masked_text):
         tag = text[match.start(1) : match.end(1)]
