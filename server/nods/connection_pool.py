@@ -79,7 +79,7 @@ class Connection:
     @property
     def is_reusable(self) -> bool:
         is_idle = self.driver.pgconn.transaction_status == TransactionStatus.IDLE
-        return is_idle and not self._is_aborted
+        return is_idle and not self.core.in_transaction() and not self._is_aborted
 
     async def fetch_rows(self, sql: str, parameters: Mapping[str, Any]) -> list[Record]:
         """`sql` must be a constant: each keeps a cursor, which caches its type adapters."""
@@ -121,7 +121,7 @@ class ConnectionPool:
     """
 
     def __init__(
-        self, settings: DatabaseSettings, shared_semaphore: asyncio.Semaphore, **engine_options: Any
+        self, settings: DatabaseSettings, queue_lock: asyncio.Lock, **engine_options: Any
     ) -> None:
         self._engine = create_async_engine(
             build_engine_url(settings.database_url),
@@ -132,31 +132,37 @@ class ConnectionPool:
         )
         self._idle_connections: list[Connection] = []
         self._semaphore = asyncio.Semaphore(settings.database_pool_size)
-        self._shared_semaphore = shared_semaphore
+        self._queue_lock = queue_lock
 
     @asynccontextmanager
     async def borrow_connection(self, *, has_timeout: bool) -> AsyncIterator[Connection]:
         """Yield a connection, and roll back what is uncommitted on exit."""
         loop = asyncio.get_running_loop()
         deadline = loop.time() + SESSION_TIMEOUT_SECONDS
-        timeout = asyncio.timeout(POOL_TIMEOUT_SECONDS)
+        await self._acquire_semaphore()
         try:
-            async with timeout, self._shared_semaphore, self._semaphore:
-                connection = await self._take_connection()
-                timeout.reschedule(None)
-                abort_timer = loop.call_at(deadline, connection.abort) if has_timeout else None
-                try:
-                    yield connection
-                finally:
-                    await self._release_connection(connection, abort_timer)
-        except TimeoutError as error:
-            if timeout.expired():
-                raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from error
-            raise
+            connection = await self._take_connection()
+            abort_timer = loop.call_at(deadline, connection.abort) if has_timeout else None
+            try:
+                yield connection
+            finally:
+                await self._release_connection(connection, abort_timer)
+        finally:
+            self._semaphore.release()
 
     async def close_idle_connections(self) -> None:
         while self._idle_connections:
             await self._idle_connections.pop().close()
+
+    async def _acquire_semaphore(self) -> None:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS), self._queue_lock:
+                # uvloop accepts one new client per iteration. Admitting no more than one request
+                # per iteration keeps the clients that it already has from starving new ones.
+                await asyncio.sleep(0)
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(f"No connection within {POOL_TIMEOUT_SECONDS} s") from error
 
     async def _take_connection(self) -> Connection:
         if self._idle_connections:
@@ -169,7 +175,8 @@ class ConnectionPool:
         self, connection: Connection, abort_timer: asyncio.TimerHandle | None
     ) -> None:
         try:
-            await connection.roll_back()
+            if not connection.is_reusable:
+                await connection.roll_back()
         finally:
             if abort_timer is not None:
                 abort_timer.cancel()

@@ -30,11 +30,11 @@ class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         # One queue for both pools. Otherwise, under overload, reads overtake the slower writes
         # until every client is waiting for a write connection.
-        shared_semaphore = asyncio.Semaphore(2 * settings.database_pool_size)
+        queue_lock = asyncio.Lock()
         self._read_pool = ConnectionPool(
-            settings, shared_semaphore, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+            settings, queue_lock, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
-        self._write_pool = ConnectionPool(settings, shared_semaphore)
+        self._write_pool = ConnectionPool(settings, queue_lock)
         # Called with each committed session, to start work that its services left in `info`.
         self.commit_handlers: list[Callable[[AsyncSession], None]] = []
 

@@ -1,4 +1,4 @@
-"""Production entry point: `uvicorn nods.main:app --loop asyncio`."""
+"""Production entry point: `uvicorn nods.main:app`."""
 
 import gc
 

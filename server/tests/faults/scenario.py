@@ -180,7 +180,6 @@ def build_setting_values(database_url):
 def build_server_environment(database_url, proxy_port):
     proxied_url = make_url(database_url).set(host=HOST, port=proxy_port)
     values = build_setting_values(proxied_url.render_as_string(hide_password=False))
-    values["uvicorn_loop"] = "asyncio"
     values["uvicorn_timeout_worker_healthcheck"] = str(HEALTH_CHECK_TIMEOUT_SECONDS)
     return {name.upper(): value for name, value in values.items()}
 

@@ -18,7 +18,6 @@ COMMAND = [
     "-m",
     "uvicorn",
     "nods.main:app",
-    "--loop=asyncio",
     "--host",
     "127.0.0.1",
     "--port",
