@@ -13,7 +13,7 @@ BearerCredentials = Annotated[
 ]
 
 
-def identify_caller(request: Request, credentials: HTTPAuthorizationCredentials | None) -> Caller:
+async def identify_caller(request: Request, credentials: BearerCredentials) -> Caller:
     """Decode the bearer token. The caller's session row remains to be checked."""
     if credentials is None:
         raise UnauthorizedError
@@ -31,7 +31,7 @@ def limit_write_rate(request: Request, caller: Caller) -> None:
 async def get_caller(
     request: Request, credentials: BearerCredentials, session: DbSession
 ) -> Caller:
-    caller = identify_caller(request, credentials)
+    caller = await identify_caller(request, credentials)
     await check_session(session, caller=caller, now=get_app_context(request.app).clock.now())
     limit_write_rate(request, caller)
     return caller
@@ -57,4 +57,6 @@ async def get_client_address(request: Request) -> str:
 CurrentCaller = Annotated[Caller, Depends(get_caller)]
 # Holds no connection afterwards, for routes that do slow work and open their own sessions.
 DetachedCaller = Annotated[Caller, Depends(get_detached_caller)]
+# The token may be expired or revoked: the route must check the session in its first statement.
+UncheckedCaller = Annotated[Caller, Depends(identify_caller)]
 ClientAddress = Annotated[str, Depends(get_client_address)]

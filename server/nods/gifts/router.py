@@ -1,12 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 from pydantic_core import to_json
 
-from nods.auth.dependencies import CurrentCaller
-from nods.context import Context, DbSession, Now
+from nods.auth.dependencies import CurrentCaller, UncheckedCaller, limit_write_rate
+from nods.auth.sessions import Caller
+from nods.context import Context, DbSession, Now, get_app_context
 from nods.gifts import feed, reactions, service, tags, views
+from nods.gifts.orders import GiftOrder, GiftResult
 from nods.gifts.schemas import (
     BatchReceipt,
     CreateGiftBatchBody,
@@ -53,38 +55,43 @@ async def get_feed(
     return Response(to_json(page), media_type="application/json")
 
 
+async def submit_order(request: Request, caller: Caller, order: GiftOrder) -> GiftResult:
+    """Check the caller's session in the locking read, which saves a round trip."""
+    context = get_app_context(request.app)
+    async with context.database.open_transaction() as session:
+        locked_order = await service.lock_order(
+            session, order, now=context.clock.now(), caller=caller
+        )
+        limit_write_rate(request, caller)
+        return await service.complete_order(
+            session, locked_order, public_url=context.settings.public_url
+        )
+
+
 @router.post("/gifts")
 async def create_gift(
+    request: Request,
     body: CreateGiftBody,
     idempotency_key: IdempotencyKeyHeader,
-    caller: CurrentCaller,
-    session: DbSession,
-    context: Context,
+    caller: UncheckedCaller,
 ) -> GiftReceipt:
-    order = service.GiftOrder(
+    order = GiftOrder(
         caller.user_id, body.group_id, [body.to_user_id], body.amount, body.reason, idempotency_key
     )
-    result = await service.create_gifts(
-        session, order, now=context.clock.now(), public_url=context.settings.public_url
-    )
-    return result.to_receipt()
+    return (await submit_order(request, caller, order)).to_receipt()
 
 
 @router.post("/gifts/batch")
 async def create_gift_batch(
+    request: Request,
     body: CreateGiftBatchBody,
     idempotency_key: IdempotencyKeyHeader,
-    caller: CurrentCaller,
-    session: DbSession,
-    context: Context,
+    caller: UncheckedCaller,
 ) -> BatchReceipt:
-    order = service.GiftOrder(
+    order = GiftOrder(
         caller.user_id, body.group_id, body.to_user_ids, body.amount, body.reason, idempotency_key
     )
-    result = await service.create_gifts(
-        session, order, now=context.clock.now(), public_url=context.settings.public_url
-    )
-    return result.to_batch_receipt()
+    return (await submit_order(request, caller, order)).to_batch_receipt()
 
 
 @router.get("/gifts")

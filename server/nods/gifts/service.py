@@ -1,23 +1,19 @@
 """Giving. One code path serves a single gift, a batch and the payment of a request."""
 
-import hashlib
-from collections.abc import Awaitable, Callable, Sequence
-from dataclasses import dataclass
 from datetime import date, datetime
-from typing import Any
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from nods.auth.sessions import Caller, check_session
 from nods.clock import get_local_date
-from nods.connection_pool import Record
 from nods.errors import ConflictError, InvalidInputError
 from nods.events.service import build_group_event
 from nods.gifts.models import IdempotencyKey
+from nods.gifts.orders import GiftOrder, GiftResult, LockedOrder, Participant
 from nods.gifts.references import generate_reference
-from nods.gifts.schemas import BatchReceipt, GiftReceipt, GiftResponse
-from nods.gifts.statements import LOCK_PARTICIPANTS, RECORD_GIFT
+from nods.gifts.schemas import GiftResponse
+from nods.gifts.statements import LOCK_PARTICIPANTS, LOCK_PARTICIPANTS_IF_SIGNED_IN, RECORD_GIFT
 from nods.gifts.tags import extract_tags
 from nods.gifts.views import list_gifts
 from nods.groups.access import GroupNotFoundError
@@ -27,92 +23,61 @@ from nods.notifications.delivery import stage_notification
 from nods.notifications.messages import build_notification
 from nods.text import fold_text
 from nods.users.schemas import build_person
-from nods.users.tiers import get_tier
-
-# A row of LOCK_PARTICIPANTS.
-Participant = Record
-
-
-@dataclass(frozen=True, slots=True)
-class GiftOrder:
-    """`amount` for each of `recipient_ids`. The caller has validated `amount` and `reason`."""
-
-    giver_id: UUID
-    group_id: UUID
-    recipient_ids: Sequence[UUID]
-    amount: int
-    reason: str
-    idempotency_key: str
-    request_id: UUID | None = None
-
-    def compute_hash(self) -> str:
-        body = [
-            self.group_id,
-            sorted(self.recipient_ids),
-            self.amount,
-            self.reason,
-            self.request_id,
-        ]
-        return hashlib.sha256(to_json(body)).hexdigest()
-
-
-@dataclass(frozen=True, slots=True)
-class GiftResult:
-    gifts: list[GiftResponse]
-    giving_balance: int
-    status_points: int
-    points_earned: int
-    is_replay: bool
-
-    def to_receipt(self) -> GiftReceipt:
-        return GiftReceipt(gift=self.gifts[0], **self._get_giver_status())
-
-    def to_batch_receipt(self) -> BatchReceipt:
-        return BatchReceipt(gifts=self.gifts, **self._get_giver_status())
-
-    def _get_giver_status(self) -> dict[str, Any]:
-        return {
-            "giving_balance": self.giving_balance,
-            "status_points": self.status_points,
-            "tier": get_tier(self.status_points),
-            "points_earned": self.points_earned,
-        }
 
 
 async def create_gifts(
-    session: AsyncSession,
-    order: GiftOrder,
-    *,
-    now: datetime,
-    public_url: str,
-    check_locked: Callable[[], Awaitable[None]] | None = None,
+    session: AsyncSession, order: GiftOrder, *, now: datetime, public_url: str
 ) -> GiftResult:
-    """Make one gift per recipient, or return the gifts that the idempotency key already made.
+    locked_order = await lock_order(session, order, now=now)
+    return await complete_order(session, locked_order, public_url=public_url)
 
-    `check_locked` runs for a new key once the participants are locked, and rejects by raising.
-    Any error leaves the transaction to be rolled back, which also frees the key.
+
+async def lock_order(
+    session: AsyncSession, order: GiftOrder, *, now: datetime, caller: Caller | None = None
+) -> LockedOrder:
+    """Claim the idempotency key and lock the participants. With `caller`, check their session too.
+
+    Any later error leaves the transaction to be rolled back, which also frees the key.
     """
     gift_ids = [uuid4() for _ in order.recipient_ids]
-    participants = await lock_participants(session, order, gift_ids, now)
-    giver = participants.get(order.giver_id)
-    if giver is None:
+    parameters = {
+        "sender_id": order.giver_id,
+        "session_id": caller and caller.session_id,
+        "idempotency_key": order.idempotency_key,
+        "request_hash": order.compute_hash(),
+        "gift_ids": gift_ids,
+        "group_id": order.group_id,
+        "user_ids": [order.giver_id, *order.recipient_ids],
+        "now": now,
+    }
+    statement = LOCK_PARTICIPANTS_IF_SIGNED_IN if caller else LOCK_PARTICIPANTS
+    participants = {row.id: row for row in await statement.fetch_rows(session, parameters)}
+    if order.giver_id not in participants:
+        if caller:
+            await check_session(session, caller=caller, now=now)
         raise GroupNotFoundError
+    return LockedOrder(order, now, gift_ids, participants, participants[order.giver_id].is_new_key)
+
+
+async def complete_order(
+    session: AsyncSession, locked_order: LockedOrder, *, public_url: str
+) -> GiftResult:
+    """Make one gift per recipient, or return the gifts that the idempotency key already made."""
+    order, now, gift_ids, participants, is_new_key = locked_order
+    giver = participants[order.giver_id]
     allowance = compute_allowance(
         giver.giving_balance, giver.last_allowance_date, get_local_date(now, giver.time_zone)
     )
     points_earned = compute_giver_points(order.amount) * len(gift_ids)
 
-    if not giver.is_new_key:
+    if not is_new_key:
         return GiftResult(
             gifts=await load_replayed_gifts(session, order, public_url),
             giving_balance=allowance.giving_balance,
             status_points=giver.status_points,
             points_earned=points_earned,
-            is_replay=True,
         )
 
-    if check_locked is not None:
-        await check_locked()
     check_recipients(order, participants)
     total_amount = order.amount * len(gift_ids)
     if total_amount > allowance.giving_balance:
@@ -135,23 +100,7 @@ async def create_gifts(
         giving_balance=allowance.giving_balance - total_amount,
         status_points=giver.status_points + points_earned,
         points_earned=points_earned,
-        is_replay=False,
     )
-
-
-async def lock_participants(
-    session: AsyncSession, order: GiftOrder, gift_ids: list[UUID], now: datetime
-) -> dict[UUID, Participant]:
-    parameters = {
-        "sender_id": order.giver_id,
-        "idempotency_key": order.idempotency_key,
-        "request_hash": order.compute_hash(),
-        "gift_ids": gift_ids,
-        "group_id": order.group_id,
-        "user_ids": [order.giver_id, *order.recipient_ids],
-        "now": now,
-    }
-    return {row.id: row for row in await LOCK_PARTICIPANTS.fetch_rows(session, parameters)}
 
 
 async def load_replayed_gifts(

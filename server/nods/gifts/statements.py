@@ -3,6 +3,7 @@
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, cast, column, exists, select, text
 from sqlmodel import col
 
+from nods.auth.sessions import IS_VALID_SESSION
 from nods.database import CompiledStatement
 from nods.events.service import EVENT_CHANNEL
 from nods.groups.access import IS_ACTIVE_MEMBERSHIP
@@ -14,7 +15,7 @@ from nods.users.models import User
 CLAIMED_KEY = (
     text("""
         INSERT INTO idempotency_keys (user_id, key, request_hash, gift_ids)
-        VALUES (:sender_id, :idempotency_key, :request_hash, :gift_ids)
+        SELECT id, :idempotency_key, :request_hash, :gift_ids FROM users WHERE id = :sender_id
         ON CONFLICT DO NOTHING
         RETURNING key
     """)
@@ -27,7 +28,7 @@ USER_IDS = cast(select(bindparam("user_ids")).scalar_subquery(), ARRAY(Uuid))
 
 # Claims the key, then locks the active members among `user_ids` in id order. Locking the
 # memberships too makes PostgreSQL return their values as of the lock, not of the statement's start.
-LOCK_PARTICIPANTS = CompiledStatement(
+PARTICIPANTS_FOR_UPDATE = (
     select(
         exists(CLAIMED_KEY.select()).label("is_new_key"),
         col(User.id),
@@ -47,6 +48,10 @@ LOCK_PARTICIPANTS = CompiledStatement(
     )
     .order_by(col(User.id))
     .with_for_update(key_share=True, of=[User, Membership])
+)
+LOCK_PARTICIPANTS = CompiledStatement(PARTICIPANTS_FOR_UPDATE)
+LOCK_PARTICIPANTS_IF_SIGNED_IN = CompiledStatement(
+    PARTICIPANTS_FOR_UPDATE.where(exists().where(IS_VALID_SESSION))
 )
 
 # Returns no row, and changes nothing, if `ref` is taken. Lists arrive as lines of one string,

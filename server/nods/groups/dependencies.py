@@ -17,7 +17,7 @@ async def get_current_member(
     request: Request, group_id: UUID, credentials: BearerCredentials, session: DbSession
 ) -> Member:
     """Check the session and the membership of the path's `group_id` in one query."""
-    caller = identify_caller(request, credentials)
+    caller = await identify_caller(request, credentials)
     now = get_app_context(request.app).clock.now()
     parameters = {
         "group_id": group_id,

@@ -4,8 +4,9 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from nods.events.service import publish_events
+from nods.gifts.orders import GiftOrder
 from nods.gifts.schemas import GiftReceipt
-from nods.gifts.service import GiftOrder, create_gifts
+from nods.gifts.service import complete_order, lock_order
 from nods.requests.models import GiftRequest
 from nods.requests.schemas import GiftRequestResponse
 from nods.requests.service import build_inbox_events, lock_request, require_open, require_payer
@@ -23,10 +24,6 @@ async def pay_request(
 ) -> GiftReceipt:
     """Make the gift and mark the request paid. The same key and reason return the same gift."""
     require_payer(request, user_id)
-
-    async def lock_open_request() -> None:
-        require_open(await lock_request(session, request_id=request.id), now)
-
     order = GiftOrder(
         giver_id=user_id,
         group_id=request.group_id,
@@ -36,10 +33,11 @@ async def pay_request(
         idempotency_key=idempotency_key,
         request_id=request.id,
     )
-    result = await create_gifts(
-        session, order, now=now, public_url=public_url, check_locked=lock_open_request
-    )
-    if not result.is_replay:
+    locked_order = await lock_order(session, order, now=now)
+    if locked_order.is_new_key:
+        require_open(await lock_request(session, request_id=request.id), now)
+    result = await complete_order(session, locked_order, public_url=public_url)
+    if locked_order.is_new_key:
         paid_request = await session.get_one(GiftRequest, request.id)
         paid_request.state = "paid"
         paid_request.gift_id = result.gifts[0].id

@@ -55,6 +55,15 @@ def test_writes_over_the_limit_are_rejected_until_the_minute_ends(
         assert user.give(group_id, bo).status_code == 200
 
 
+def test_revoked_session_does_not_use_its_users_write_limit(api, ann, bo, group_id, database_url):
+    revoked_token = api.start_session(ann.id).token
+    replace(ann, token=revoked_token).post("/auth/sign-out")
+    with connect_to_other_app(api, ann, database_url, max_writes_per_minute=1) as user:
+        assert replace(user, token=revoked_token).give(group_id, bo).status_code == 401
+
+        assert user.give(group_id, bo).status_code == 200
+
+
 def test_write_limit_excludes_reads_and_other_users(api, ann, bo, group_id, database_url):
     with connect_to_other_app(api, ann, database_url, max_writes_per_minute=1) as user:
         user.give(group_id, bo)

@@ -5,7 +5,7 @@ from uuid import uuid4
 import psycopg
 import pytest
 
-from tests.helpers import assert_error, get_json
+from tests.helpers import assert_error, delete_all_rows, get_json
 
 
 def get_status_points(api, user):
@@ -172,3 +172,9 @@ def test_unknown_recipient_id_is_rejected(ann, group_id):
     response = ann.post("/gifts", json=body, headers={"Idempotency-Key": "key"})
 
     assert_error(response, 409, "recipient_not_member")
+
+
+def test_token_of_a_user_missing_from_a_restored_database_is_rejected(api, ann, bo, group_id):
+    delete_all_rows(api.connection)
+
+    assert ann.give(group_id, bo).status_code == 401
