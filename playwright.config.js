@@ -29,6 +29,7 @@ module.exports = defineConfig({
       testDir: "e2e/screenshots",
       use: { contextOptions: { reducedMotion: "reduce" } },
     })),
+    { name: "benchmark", testDir: "e2e/benchmark", testMatch: "*.benchmark.js", timeout: 600_000 },
   ],
   testMatch: "*.spec.js",
   outputDir: `test-results/${settings.apiPort}`,
