@@ -13,6 +13,7 @@ import AppNavigation from "./Src/Navigation/AppNavigation";
 import AppLockGate from "./Src/Screens/Overlays/AppLock/AppLockGate";
 import { createAppStore } from "./Src/Store/createAppStore";
 import { FONT_ASSETS } from "./Src/Theme/fonts";
+import { ThemeProvider } from "./Src/Theme/theme";
 
 function AppContent({ splashScreen }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -43,13 +44,15 @@ export default function App({ adapters }) {
         <KeyboardProvider>
           {/* Every screen has a navy top edge, in both color schemes. */}
           <StatusBar style="light" />
-          <ErrorBoundary>
-            <AdaptersContext value={adapters}>
-              <Provider store={store}>
-                <AppContent splashScreen={adapters.splashScreen} />
-              </Provider>
-            </AdaptersContext>
-          </ErrorBoundary>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <AdaptersContext value={adapters}>
+                <Provider store={store}>
+                  <AppContent splashScreen={adapters.splashScreen} />
+                </Provider>
+              </AdaptersContext>
+            </ErrorBoundary>
+          </ThemeProvider>
         </KeyboardProvider>
       </adapters.safeArea.Provider>
     </GestureHandlerRootView>

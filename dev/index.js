@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import App from "../App";
 import { splashScreen } from "../Src/Adapters/splashScreen";
+import { ThemeProvider } from "../Src/Theme/theme";
 import { createDevAdapters } from "./createDevAdapters";
 import { loadDevSettings } from "./devSettings";
 import DevPanel from "./Panel/DevPanel";
@@ -28,7 +29,9 @@ function DevApp() {
   return (
     <>
       <App adapters={environment.adapters} />
-      <DevPanel {...environment} />
+      <ThemeProvider>
+        <DevPanel {...environment} />
+      </ThemeProvider>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 
 import { AVATAR_TINTS, DARK_COLORS, GRADIENTS, LIGHT_COLORS, TIER_COLORS } from "./palette";
@@ -63,8 +64,16 @@ const DARK_THEME = {
   },
 };
 
+const ThemeContext = createContext(LIGHT_THEME);
+
+/** Follows the system's color scheme with one subscription, so that a screen changes as a whole. */
+export function ThemeProvider({ children }) {
+  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 export function useTheme() {
-  return useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /** Resolves a key of `theme.colors`; any other `color` is returned unchanged. */

@@ -1,8 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { useColorScheme } from "react-native";
 
 import { renderApp, seedGroup, server } from "../../../dev/Testing/renderApp";
 import { pressButton, typeText, waitForRoute } from "../../../dev/Testing/screenActions";
 import { api } from "../../Services/api";
+import { DARK_COLORS } from "../../Theme/palette";
+
+afterEach(() => useColorScheme.mockReturnValue("light"));
 
 describe("Groups tab", () => {
   test("a card shows the member count, both balances and the latest gift", async () => {
@@ -16,6 +20,14 @@ describe("Groups tab", () => {
     expect(screen.getByLabelText("To give 140N")).toBeOnTheScreen();
     expect(screen.getByLabelText("Received 310N")).toBeOnTheScreen();
     expect(screen.getByText("Covered my shift")).toBeOnTheScreen();
+  });
+
+  test("a card follows the system's dark setting", async () => {
+    useColorScheme.mockReturnValue("dark");
+
+    await renderApp({ user: seedGroup().ann });
+
+    expect(await screen.findByText("Harbour Café")).toHaveStyle({ color: DARK_COLORS.primary });
   });
 
   test("a card does not show a hidden reason", async () => {
