@@ -56,6 +56,8 @@ module.exports = defineConfig({
         "--no-pings",
         // The pages of a context share one renderer process; see contextPool.js.
         "--process-per-site",
+        // Streaming would compile the bundle again for each page, although the process has it.
+        "--js-flags=--no-script-streaming",
       ],
     },
   },
