@@ -79,7 +79,7 @@ class Connection:
     @property
     def is_reusable(self) -> bool:
         is_idle = self.driver.pgconn.transaction_status == TransactionStatus.IDLE
-        return is_idle and not self.core.in_transaction() and not self._is_aborted
+        return is_idle and self._get_transaction_owner() is self.driver and not self._is_aborted
 
     async def fetch_rows(self, sql: str, parameters: Mapping[str, Any]) -> list[Record]:
         """`sql` must be a constant: each keeps a cursor, which caches its type adapters."""
@@ -89,12 +89,12 @@ class Connection:
         return await cursor.fetchall()
 
     async def commit(self) -> None:
-        await (self.core if self.core.in_transaction() else self.driver).commit()
+        await self._get_transaction_owner().commit()
 
     async def roll_back(self) -> None:
         """A failure leaves the connection not reusable, and closing it ends the transaction."""
         with suppress(*UNAVAILABLE_ERRORS):
-            await (self.core if self.core.in_transaction() else self.driver).rollback()
+            await self._get_transaction_owner().rollback()
 
     def abort(self) -> None:
         """Make the running statement, and any later one, fail with an OperationalError.
@@ -111,6 +111,10 @@ class Connection:
     async def close(self) -> None:
         await self.core.invalidate()
         await self.core.close()
+
+    def _get_transaction_owner(self) -> AsyncConnection | psycopg.AsyncConnection:
+        # Unlike in_transaction, this also finds a failed commit, which SQLAlchemy must roll back.
+        return self.driver if self.core.get_transaction() is None else self.core
 
 
 class ConnectionPool:

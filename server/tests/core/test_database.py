@@ -6,6 +6,7 @@ from sqlalchemy import make_url
 
 from nods.context import get_app_context
 from nods.database import CompiledStatement, Database
+from tests.actions import create_request, decline_request, pay_request
 from tests.core.helpers import connect_to_other_app
 from tests.faults.proxy import FaultProxy
 from tests.helpers import assert_error, build_settings, get_json
@@ -44,6 +45,15 @@ def proxied_ann(api, ann, proxy, database_url):
 def test_failed_commit_is_not_acknowledged(ann, bo, group_id):
     assert_error(ann.give(group_id, bo), 503, "service_unavailable")
     assert ann.get_group(group_id)["givingBalance"] == 20
+
+
+@pytest.mark.usefixtures("failing_commit")
+def test_connection_is_usable_after_a_failed_orm_commit(api, ann, bo, group_id, database_url):
+    gift_request = create_request(bo, group_id, ann)
+    with connect_to_other_app(api, ann, database_url, database_pool_size=1) as user:
+        assert_error(pay_request(user, gift_request), 503, "service_unavailable")
+
+        assert decline_request(user, gift_request).status_code == 200
 
 
 def test_unreachable_database_answers_503_to_reads_and_writes(api, ann, bo, group_id):
