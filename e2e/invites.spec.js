@@ -30,7 +30,7 @@ test("two new users sign in, share a group and both see a gift of 15N", async ({
   await signInWithEmail(boPage, api, api.createEmail(), "Bo Lindqvist");
   await expect(getFeedHeading(boPage)).toBeVisible();
 
-  await getButton(annPage, "Thank someone").click();
+  await getButton(annPage, "Give").click();
   await fillGift(annPage, { amount: 15 });
   await getButton(annPage, "Give 15N to Bo").click();
   const reference = await getText(annPage, /^G-[0-9A-Z]{8}$/).textContent();

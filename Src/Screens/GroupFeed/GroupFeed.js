@@ -103,10 +103,7 @@ function Feed({ group, initialSearchText, navigation }) {
         ]}
       />
       {hasNewGifts && <NewThanksPill onPress={scrollToTop} />}
-      {/* An empty state has its own action, and the button would cover its text. */}
-      {feed.data?.length !== 0 && (
-        <GiveButton isOffline={feed.isOffline} onPress={() => openScreen("Give")} />
-      )}
+      <GiveButton isOffline={feed.isOffline} onPress={() => openScreen("Give")} />
     </Screen>
   );
 }

@@ -117,12 +117,12 @@ describe("content", () => {
     expect(screen.queryByText("Add yours")).not.toBeOnTheScreen();
   });
 
-  test("an empty feed has its own action and no floating Give button", async () => {
+  test("an empty feed keeps the floating Give button", async () => {
     await openFeed();
 
     await screen.findByRole("button", { name: "Thank someone" });
 
-    expect(screen.queryByRole("button", { name: "Give" })).not.toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Give" })).toBeOnTheScreen();
   });
 
   test("a hidden reason is collapsed until Show is pressed", async () => {
