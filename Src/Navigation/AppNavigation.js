@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { DialogProvider } from "../Components/Dialog/DialogProvider";
 import { SheetProvider } from "../Components/Sheet/SheetProvider";
@@ -19,6 +19,7 @@ function createNavigationTheme({ colors, isDark }) {
 
 export default function AppNavigation() {
   const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const authStatus = useAuthStatus();
   const isSignedIn = authStatus === "signedIn";
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
@@ -28,7 +29,7 @@ export default function AppNavigation() {
     <NavigationContainer
       ref={navigationRef}
       onReady={() => setIsNavigatorReady(true)}
-      theme={createNavigationTheme(theme)}
+      theme={navigationTheme}
     >
       <DialogProvider>
         <SheetProvider>

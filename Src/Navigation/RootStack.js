@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { memo } from "react";
 
 import { ROUTES_BY_AUTH_STATUS } from "./routes";
 
 const Stack = createNativeStackNavigator();
 
-export default function RootStack({ authStatus }) {
+function RootStack({ authStatus }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {ROUTES_BY_AUTH_STATUS[authStatus].map(({ name, ...screenProps }) => (
@@ -13,3 +14,5 @@ export default function RootStack({ authStatus }) {
     </Stack.Navigator>
   );
 }
+
+export default memo(RootStack);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { useColor, useTheme } from "../../Theme/theme";
@@ -5,14 +6,7 @@ import { useColor, useTheme } from "../../Theme/theme";
 const MAX_FONT_SCALE = 2;
 const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5, heading: 1.6 };
 
-export default function AppText({
-  variant = "body",
-  color = "text",
-  weight,
-  align,
-  style,
-  ...textProps
-}) {
+function AppText({ variant = "body", color = "text", weight, align, style, ...textProps }) {
   const { typography, fonts } = useTheme();
   return (
     <Text
@@ -28,3 +22,5 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { memo } from "react";
 import { View } from "react-native";
 
 import { useColor, useTheme } from "../../Theme/theme";
@@ -14,7 +15,7 @@ function hashText(text) {
 }
 
 /** The initials stay under the photo, so they show while it loads or when it fails. */
-export default function Avatar({ person, size = 40, ring = false, ringColor = "card", style }) {
+function Avatar({ person, size = 40, ring = false, ringColor = "card", style }) {
   const styles = useStyles();
   const { avatarTints } = useTheme();
   const borderColor = useColor(ringColor);
@@ -51,3 +52,5 @@ export default function Avatar({ person, size = 40, ring = false, ringColor = "c
     </View>
   );
 }
+
+export default memo(Avatar);

@@ -14,7 +14,6 @@ export default function AvatarStack({ people, size = 36 }) {
           person={person}
           size={size}
           ring
-
           style={index > 0 && { marginStart: -size * OVERLAP_RATIO }}
         />
       ))}

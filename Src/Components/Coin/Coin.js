@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { useTheme } from "../../Theme/theme";
@@ -7,7 +8,7 @@ import Icon from "../Icon/Icon";
 import useStyles from "./CoinStyles";
 
 /** The logo; with `icon`, that icon replaces the N. */
-export default function Coin({ size = 44, icon, style }) {
+function Coin({ size = 44, icon, style }) {
   const styles = useStyles();
   const { gradients } = useTheme();
   const rimWidth = Math.max(1, Math.round(size * 0.045));
@@ -33,3 +34,5 @@ export default function Coin({ size = 44, icon, style }) {
     </View>
   );
 }
+
+export default memo(Coin);

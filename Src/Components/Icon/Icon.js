@@ -1,5 +1,6 @@
 import createIconSet from "@expo/vector-icons/createIconSet";
 import iconFont from "@mdi/font/fonts/materialdesignicons-webfont.ttf";
+import { memo } from "react";
 
 import { ICON_GLYPHS } from "../../Theme/iconGlyphs";
 import { useColor } from "../../Theme/theme";
@@ -7,7 +8,7 @@ import { useColor } from "../../Theme/theme";
 const MaterialCommunityIcons = createIconSet(ICON_GLYPHS, "material-community", iconFont);
 
 /** Decorative: the control that contains the icon carries the label. */
-export default function Icon({ name, size = 22, color = "primary", style }) {
+function Icon({ name, size = 22, color = "primary", style }) {
   return (
     <MaterialCommunityIcons
       aria-hidden
@@ -18,3 +19,5 @@ export default function Icon({ name, size = 22, color = "primary", style }) {
     />
   );
 }
+
+export default memo(Icon);

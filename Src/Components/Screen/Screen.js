@@ -21,7 +21,6 @@ export default function Screen({
   onRefresh,
   refreshing = false,
   contentStyle,
-
   children,
 }) {
   const styles = useStyles();

@@ -10,12 +10,7 @@ import { useColor } from "../../Theme/theme";
 
 const PULSE_DURATION_MS = 800;
 
-export default function Skeleton({
-  width = "100%",
-  height = 12,
-
-  color = "primaryTint",
-}) {
+export default function Skeleton({ width = "100%", height = 12, color = "primaryTint" }) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

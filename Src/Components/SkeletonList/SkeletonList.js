@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import Card from "../Card/Card";
@@ -18,7 +19,7 @@ function SkeletonRow({ style }) {
   );
 }
 
-export default function SkeletonList({ count = 3, variant = "card", style }) {
+function SkeletonList({ count = 3, variant = "card", style }) {
   const styles = useStyles();
   const indexes = Array.from({ length: count }, (_, index) => index);
 
@@ -42,3 +43,5 @@ export default function SkeletonList({ count = 3, variant = "card", style }) {
     </View>
   );
 }
+
+export default memo(SkeletonList);

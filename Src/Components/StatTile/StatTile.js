@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import AppText from "../AppText/AppText";
 import useStyles from "./StatTileStyles";
 
 /** A labelled figure that shares a row equally with its siblings. `tone` is "gold" or omitted. */
-export default function StatTile({ label, value, tone }) {
+function StatTile({ label, value, tone }) {
   const styles = useStyles();
   const isGold = tone === "gold";
 
@@ -28,3 +29,5 @@ export default function StatTile({ label, value, tone }) {
     </View>
   );
 }
+
+export default memo(StatTile);

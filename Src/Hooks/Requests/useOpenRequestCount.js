@@ -7,13 +7,17 @@ import { selectRefetchCount } from "../../Store/connectionSlice";
 /** Returns the number of open incoming requests, and keeps both lists cached and current. */
 export function useOpenRequestCount() {
   const refetchCount = useSelector(selectRefetchCount);
-  const { data, refetch: refetchIncoming } = useGetRequestsInfiniteQuery("incoming");
-  const { refetch: refetchOutgoing } = useGetRequestsInfiniteQuery("outgoing");
+  const { openCount, refetch: refetchIncoming } = useGetRequestsInfiniteQuery("incoming", {
+    selectFromResult: ({ data }) => ({ openCount: data?.pages[0].openCount ?? 0 }),
+  });
+  const { refetch: refetchOutgoing } = useGetRequestsInfiniteQuery("outgoing", {
+    selectFromResult: () => ({}),
+  });
 
   useEffect(() => {
     refetchIncoming();
     refetchOutgoing();
   }, [refetchCount, refetchIncoming, refetchOutgoing]);
 
-  return data?.pages[0].openCount ?? 0;
+  return openCount;
 }

@@ -12,7 +12,10 @@ import { selectIsSignedIn } from "../../Store/sessionSlice";
 export function useAuthStatus() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const refetchCount = useSelector(selectRefetchCount);
-  const { currentData: me, refetch } = useGetMeQuery(undefined, { skip: !isSignedIn });
+  const { currentData: me, refetch } = useGetMeQuery(undefined, {
+    skip: !isSignedIn,
+    selectFromResult: ({ currentData }) => ({ currentData }),
+  });
 
   useEffect(() => {
     if (isSignedIn) refetch();

@@ -32,7 +32,6 @@ export default function PhotoEditor({ me }) {
           <Button
             variant="destructiveText"
             label="Remove photo"
-
             disabled={!isOnline || isUploading}
             onPress={confirmRemoval}
           />
