@@ -10,11 +10,11 @@ from pydantic import Field, model_validator
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo_data import DISPLAY_NAMES
+from dev.gifts import create_gifts
 from nods.auth.sessions import start_session
 from nods.clock import get_local_date
 from nods.gifts.orders import GiftOrder
 from nods.gifts.schemas import Amount, Reason
-from nods.gifts.service import create_gifts
 from nods.groups.models import Group, Membership
 from nods.groups.schemas import GroupName, TimeZone
 from nods.groups.service import MAX_MEMBERS_PER_GROUP, add_member, create_group

@@ -13,12 +13,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev import demo_data
 from dev.demo_data import DemoGift, DemoGroup, DemoInvite, DemoRequest
+from dev.gifts import create_gifts
 from nods.clock import SystemClock, get_local_date
 from nods.database import Database
 from nods.gifts.models import EMOJIS
 from nods.gifts.orders import GiftOrder
 from nods.gifts.reactions import set_reaction
-from nods.gifts.service import create_gifts
 from nods.groups.models import Group, Membership
 from nods.groups.service import add_member, create_group
 from nods.invites.service import create_invite

@@ -45,7 +45,10 @@ class LockedOrder(NamedTuple):
     now: datetime
     gift_ids: list[UUID]
     participants: dict[UUID, Participant]
-    is_new_key: bool
+
+    @property
+    def is_new_key(self) -> bool:
+        return bool(self.participants[self.order.giver_id].is_new_key)
 
 
 @dataclass(frozen=True, slots=True)

@@ -25,13 +25,6 @@ from nods.text import fold_text
 from nods.users.schemas import build_person
 
 
-async def create_gifts(
-    session: AsyncSession, order: GiftOrder, *, now: datetime, public_url: str
-) -> GiftResult:
-    locked_order = await lock_order(session, order, now=now)
-    return await complete_order(session, locked_order, public_url=public_url)
-
-
 async def lock_order(
     session: AsyncSession, order: GiftOrder, *, now: datetime, caller: Caller | None = None
 ) -> LockedOrder:
@@ -56,21 +49,21 @@ async def lock_order(
         if caller:
             await check_session(session, caller=caller, now=now)
         raise GroupNotFoundError
-    return LockedOrder(order, now, gift_ids, participants, participants[order.giver_id].is_new_key)
+    return LockedOrder(order, now, gift_ids, participants)
 
 
 async def complete_order(
     session: AsyncSession, locked_order: LockedOrder, *, public_url: str
 ) -> GiftResult:
     """Make one gift per recipient, or return the gifts that the idempotency key already made."""
-    order, now, gift_ids, participants, is_new_key = locked_order
+    order, now, gift_ids, participants = locked_order
     giver = participants[order.giver_id]
     allowance = compute_allowance(
         giver.giving_balance, giver.last_allowance_date, get_local_date(now, giver.time_zone)
     )
     points_earned = compute_giver_points(order.amount) * len(gift_ids)
 
-    if not is_new_key:
+    if not locked_order.is_new_key:
         return GiftResult(
             gifts=await load_replayed_gifts(session, order, public_url),
             giving_balance=allowance.giving_balance,
