@@ -3,6 +3,7 @@ import { View } from "react-native";
 import AppText from "../../Components/AppText/AppText";
 import Card from "../../Components/Card/Card";
 import ProgressBar from "../../Components/ProgressBar/ProgressBar";
+import { formatPercentage } from "../../Utils/amounts";
 import { formatCount } from "../../Utils/text";
 import useStyles from "./RecapStyles";
 
@@ -14,7 +15,7 @@ export default function Participation({ recap: { giverCount, memberCount, period
     <Card accessible style={styles.participation}>
       <View style={styles.participationRow}>
         <AppText variant="title" color="primary">
-          {Math.round(share * 100)}%
+          {formatPercentage(share)}
         </AppText>
         <View style={styles.texts}>
           <AppText variant="label">gave thanks</AppText>
