@@ -227,3 +227,18 @@ test("scrolling through 5,000 gifts keeps at most 60 rows mounted", async ({ api
 
   expect(await page.getByTestId("gift-card").count()).toBeLessThanOrEqual(60);
 });
+
+test("the Give button leaves an empty feed's action uncovered on a short phone", async ({
+  api,
+  openApp,
+}) => {
+  const { members } = await api.createScenario({ members: [{ displayName: "Ann Reyes" }] });
+  const page = await openApp(members[0]);
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openFeed(page);
+
+  const actionBox = await getButton(page, "Invite someone").boundingBox();
+  const giveButtonBox = await getButton(page, "Give").boundingBox();
+
+  expect(actionBox.y + actionBox.height).toBeLessThan(giveButtonBox.y);
+});

@@ -24,11 +24,13 @@ export default function EmptyState({
 
   return (
     <View style={[styles.container, !compact && styles.fullHeight]}>
-      <View style={styles.illustration}>
-        <IconDisc icon={icon} size={discSize} />
-        {coins && <Coin size={discSize * 0.31} style={styles.largeCoin} />}
-        {coins && <Coin size={discSize * 0.19} style={styles.smallCoin} />}
-      </View>
+      {icon && (
+        <View style={styles.illustration}>
+          <IconDisc icon={icon} size={discSize} />
+          {coins && <Coin size={discSize * 0.31} style={styles.largeCoin} />}
+          {coins && <Coin size={discSize * 0.19} style={styles.smallCoin} />}
+        </View>
+      )}
       <AppText role="heading" variant={compact ? "subheading" : "heading"} align="center">
         {title}
       </AppText>

@@ -1,6 +1,11 @@
+import { useWindowDimensions } from "react-native";
+
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+
+// In a shorter window, the illustration would move the action under the Give button.
+const MIN_ILLUSTRATION_WINDOW_HEIGHT = 760;
 
 const CONTENT_BY_DIRECTION = {
   received: {
@@ -17,6 +22,8 @@ const CONTENT_BY_DIRECTION = {
 
 export default function FeedEmptyState({ group, filters, onGive }) {
   const { openInviteSheet } = useInviteSheet();
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATION_WINDOW_HEIGHT;
   const clearAction = { actionLabel: "Show all thanks", onAction: filters.clear };
   const giveAction = useIsOnline() && { actionLabel: "Thank someone", onAction: onGive };
 
@@ -39,9 +46,9 @@ export default function FeedEmptyState({ group, filters, onGive }) {
     return (
       <EmptyState
         coins
-        icon="account-multiple-plus"
+        icon={hasIllustration && "account-multiple-plus"}
         title="It’s just you so far"
-        message="Invite the people you work, live or play with, then thank one of them."
+        message="Invite the people you’d like to thank."
         actionLabel="Invite someone"
         onAction={() => openInviteSheet(group.id)}
       />
@@ -50,9 +57,9 @@ export default function FeedEmptyState({ group, filters, onGive }) {
   return (
     <EmptyState
       coins
-      icon="gift"
+      icon={hasIllustration && "gift"}
       title="No thanks yet"
-      message="Who made your day a little easier? Be the first to say so."
+      message="Who made your day a little easier?"
       {...giveAction}
     />
   );

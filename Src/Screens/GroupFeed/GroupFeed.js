@@ -92,11 +92,9 @@ function Feed({ group, initialSearchText, navigation }) {
         onEndReached={feed.loadMore}
         onEndReachedThreshold={1.5}
         onScroll={handleScroll}
-
         refreshing={feed.isRefreshing}
         onRefresh={refresh}
         progressViewOffset={topInset}
-
         contentContainerStyle={[
           styles.list,
           { paddingBottom: insets.bottom + GIVE_BUTTON_CLEARANCE },
