@@ -7,11 +7,13 @@ export function formatInviteMessage(groupName, url) {
   return `Join ${groupName} on Nods, where we say thanks to each other: ${url}`;
 }
 
-export function formatInviteName({ reusable, email, invitedBy }, viewerId) {
-  if (reusable) return "Link for everyone";
-  if (email) return email;
-  const inviterName = invitedBy.id === viewerId ? "you" : getFirstName(invitedBy.displayName);
-  return `Link from ${inviterName}`;
+export function formatInviterName({ invitedBy }, viewerId) {
+  return invitedBy.id === viewerId ? "you" : getFirstName(invitedBy.displayName);
+}
+
+export function formatInviteName(invite, viewerId) {
+  if (invite.reusable) return "Link for everyone";
+  return invite.email || `Link from ${formatInviterName(invite, viewerId)}`;
 }
 
 export function formatInviteStatus({ reusable, joinCount, sentCount, expiresAt }) {

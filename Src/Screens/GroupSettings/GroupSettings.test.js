@@ -193,6 +193,14 @@ describe("pending invites", () => {
     return { ...seed, invite: addInvite(server.state, { ...fields, ...inviteFields }) };
   }
 
+  test("the viewer's own link for everyone reads From you", async () => {
+    const { ann, group } = seedInvite({ reusable: true, email: null });
+
+    await renderSettings(ann, group);
+
+    expect(await screen.findByText("From you")).toBeOnTheScreen();
+  });
+
   test("Resend reopens the share sheet with the link", async () => {
     const { ann, group, invite } = seedInvite({ canResendAt: getTimestamp(-120_000) });
     const app = await renderSettings(ann, group);

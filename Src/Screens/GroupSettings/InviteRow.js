@@ -5,14 +5,14 @@ import Button from "../../Components/Button/Button";
 import Dialog from "../../Components/Dialog/Dialog";
 import { useInviteActions } from "../../Hooks/Invites/useInviteActions";
 import { useMe } from "../../Hooks/Shared/useMe";
-import { formatInviteName, formatInviteStatus } from "../../Utils/invites";
-import { getFirstName } from "../../Utils/names";
+import { formatInviteName, formatInviterName, formatInviteStatus } from "../../Utils/invites";
 import { canInvite } from "../../Utils/permissions";
 import useStyles from "./GroupSettingsStyles";
 
 export default function InviteRow({ group, invite }) {
   const styles = useStyles();
-  const name = formatInviteName(invite, useMe().id);
+  const viewerId = useMe().id;
+  const name = formatInviteName(invite, viewerId);
   const { resend, isResending, resendTime, confirmCancel, dialogProps } = useInviteActions(
     group,
     invite,
@@ -30,7 +30,7 @@ export default function InviteRow({ group, invite }) {
         </AppText>
         {invite.reusable && (
           <AppText variant="caption" color="textSecondary" align="left">
-            From {getFirstName(invite.invitedBy.displayName)}
+            From {formatInviterName(invite, viewerId)}
           </AppText>
         )}
         {canResend && resendTime && (
