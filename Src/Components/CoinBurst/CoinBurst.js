@@ -10,7 +10,7 @@ const SPRING_CONFIG = { duration: 800, dampingRatio: 0.6 };
 /** Resting offsets from the centre of the large coin. */
 const SMALL_COINS = [
   { x: -132, y: -34, size: 26 },
-  { x: -78, y: -8, size: 17 },
+  { x: -96, y: 2, size: 15 },
   { x: -112, y: 36, size: 20 },
   { x: -56, y: -52, size: 13 },
   { x: 64, y: -52, size: 18 },

@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native";
 
+import { useHasLargeText } from "../../Theme/useHasLargeText";
 import { useIsNarrow } from "../../Theme/useIsNarrow";
 import { formatAmount } from "../../Utils/amounts";
 import { getCollapsedReasonLabel } from "../../Utils/gifts";
@@ -53,6 +54,7 @@ function LatestGift({ group, viewer }) {
 export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, onInvite, style }) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const hasOneMember = group.memberCount === 1;
   const memberCountText = formatCount(group.memberCount, "member");
 
@@ -72,10 +74,12 @@ export default function GroupCard({ group, viewer, isOffline, onOpen, onGive, on
               {memberCountText}
             </AppText>
           </View>
-          <AvatarStack
-            people={isNarrow ? group.memberPreviews.slice(0, 2) : group.memberPreviews}
-            size={34}
-          />
+          {!hasLargeText && (
+            <AvatarStack
+              people={isNarrow ? group.memberPreviews.slice(0, 2) : group.memberPreviews}
+              size={34}
+            />
+          )}
           <Icon name="chevron-right" color="textSecondary" />
         </SpringPressable>
         <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={styles.body}>

@@ -1,6 +1,8 @@
+import { useContext } from "react";
 import { View } from "react-native";
 
 import AppText from "../AppText/AppText";
+import IsInSheetContext from "../Sheet/IsInSheetContext";
 import SpringPressable from "../SpringPressable/SpringPressable";
 import useStyles from "./SegmentedControlStyles";
 
@@ -13,6 +15,7 @@ export default function SegmentedControl({
   style,
 }) {
   const styles = useStyles();
+  const isInSheet = useContext(IsInSheetContext);
   const [selectedColor, unselectedColor] = onNavy
     ? ["navy", "onNavy"]
     : ["primary", "textSecondary"];
@@ -21,7 +24,7 @@ export default function SegmentedControl({
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, onNavy && styles.navyTrack, style]}
+      style={[styles.track, isInSheet && styles.sheetTrack, onNavy && styles.navyTrack, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -7,6 +7,7 @@ export default createThemedStyles(({ colors, isDark, radii, shadows, spacing, to
     borderRadius: radii.control,
     backgroundColor: isDark ? colors.card : colors.primaryTint,
   },
+  sheetTrack: { backgroundColor: isDark ? colors.background : colors.primaryTint },
   navyTrack: { backgroundColor: colors.navyOverlay },
   segment: { flex: 1, minHeight: touchTarget, paddingVertical: spacing.xs },
   thumb: {

@@ -21,6 +21,6 @@ export default createThemedStyles(({ colors, radii, spacing }) => ({
   fullHeightContent: { flex: 1 },
   titleRow: { flexDirection: "row", alignItems: "center" },
   paddedTitleRow: { paddingHorizontal: spacing.lg },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, marginVertical: spacing.sm },
   closeButton: { marginEnd: -spacing.sm },
 }));

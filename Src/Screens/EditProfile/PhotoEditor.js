@@ -25,7 +25,6 @@ export default function PhotoEditor({ me }) {
           icon="image-outline"
           label={me.photoUrl ? "Change photo" : "Add a photo"}
           loading={isUploading}
-
           onPress={choosePhoto}
         />
         {me.photoUrl && (

@@ -63,6 +63,7 @@ function GroupTimeZone({ navigation, group }) {
     >
       <SearchField
         label="Search by city or country"
+        placeholder="City or country"
         value={searchText}
         onChangeText={setSearchText}
         style={styles.search}

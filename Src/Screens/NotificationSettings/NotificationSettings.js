@@ -69,7 +69,7 @@ function SettingsSections({ settings, groups, saveGroupMuted, saveSetting }) {
             ))}
           </RowGroup>
           <AppText variant="caption" color="textSecondary" align="center">
-            A muted group’s thanks and requests still show up in Nods.
+            You still see a muted group’s thanks and requests.
           </AppText>
         </>
       )}

@@ -27,7 +27,13 @@ export default function TitleCard({ award, onPress }) {
         style={styles.winner}
       >
         <Avatar person={award} size={38} ring />
-        <AppText variant="label" align="left" numberOfLines={1} style={styles.winnerName}>
+        <AppText
+          variant="label"
+          align="left"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.winnerName}
+        >
           {award.displayName}
         </AppText>
         <AmountBadge label={valueText} />
