@@ -1,3 +1,4 @@
+import { version } from "../../package.json";
 import { createEmitter } from "./createEmitter";
 import { createFakeBiometrics } from "./createFakeBiometrics";
 import { createFakeCamera } from "./createFakeCamera";
@@ -158,7 +159,7 @@ export function createFakeAdapters() {
     clock: createFakeClock(),
     device: {
       createUuid: () => crypto.randomUUID(),
-      getAppVersion: () => "1.0.0",
+      getAppVersion: () => version,
       getTimeZone: () => "Europe/London",
     },
     fileCache: createFakeFileCache(),

@@ -15,8 +15,8 @@ const SWITCH_CSS = `
   div:has(> [role="switch"]:disabled) { opacity: 0.5; }
   div:has(> [role="switch"]) > div:nth-child(1) { height: 100%; border-radius: 15px !important; }
   div:has(> [role="switch"]) > div:nth-child(2) {
-    width: 26px !important; height: 26px !important; left: 2px; margin: 0 !important;
-    background: white !important;
+    width: 26px !important; height: 26px !important; top: 2px; left: 2px; margin: 0 !important;
+    align-self: flex-start; background: white !important;
   }
   div:has(> [role="switch"]:checked) > div:nth-child(2) { left: 22px; }
 `;
