@@ -45,7 +45,7 @@ test("an admin's settings", async ({ api, openApp }) => {
   await captureState(page, "group-leave-last-admin");
   await pressDialogButton(page, "Choose an admin");
   await expect(getHeading(page, "Who takes over?")).toBeVisible();
-  await captureState(page, "group-new-admin");
+  await captureContent(page, "group-new-admin");
 });
 
 test("a member's settings", async ({ api, openApp }) => {
