@@ -75,7 +75,7 @@ def create_api() -> FastAPI:
     """Create the routes alone, which is enough to generate the OpenAPI document."""
     app = FastAPI(
         title="Nods API",
-        version="1.1.0",
+        version="1.1.1",
         lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
