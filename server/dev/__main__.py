@@ -20,6 +20,7 @@ from dev.databases import (
     migrate_database,
 )
 from dev.seed import seed_empty_database
+from dev.server import DevServer
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -58,9 +59,10 @@ def run_dev_server(arguments: argparse.Namespace) -> None:
         if not arguments.no_seed:
             asyncio.run(seed_empty_database(settings))
         print(f"Nods API: {settings.public_url} (sign-in codes are printed here)", flush=True)
-        uvicorn.run(
+        config = uvicorn.Config(
             app, host=arguments.host, port=arguments.port, log_level="warning", access_log=False
         )
+        DevServer(config).run()
 
 
 if __name__ == "__main__":

@@ -1,4 +1,5 @@
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -6,9 +7,11 @@ from types import SimpleNamespace
 
 import psutil
 import pytest
+import uvicorn
 from fastapi.testclient import TestClient
 
 from dev.app import build_dev_settings, create_dev_app, get_public_host
+from dev.server import DevServer
 from tests.helpers import SERVER_DIRECTORY
 
 
@@ -67,3 +70,12 @@ def test_unreachable_database_is_reported_in_one_line(tmp_path):
     [line] = result.stderr.splitlines()
     assert result.returncode == 1
     assert "PostgreSQL" in line
+
+
+def test_repeated_sigint_keeps_the_shutdown_graceful():
+    server = DevServer(uvicorn.Config(app=None, log_config=None))
+
+    server.handle_exit(signal.SIGINT, None)
+    server.handle_exit(signal.SIGINT, None)
+
+    assert (server.should_exit, server.force_exit) == (True, False)
