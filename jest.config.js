@@ -34,6 +34,16 @@ const INJECTED_GLOBALS = [
   "WeakMap",
 ];
 
+// Android runs the files that cover a platform branch or the Back button, and opens every screen.
+const TEST_PATTERNS_BY_PLATFORM = {
+  ios: ["**/*.test.js"],
+  android: [
+    "Src/{Adapters,Components,Navigation}/**/*.test.js",
+    "Src/Screens/Auth/signIn.test.js",
+    "Src/Screens/Overlays/{AppLock,SessionOverlays}/*.test.js",
+  ],
+};
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -41,7 +51,7 @@ function createProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     modulePathIgnorePatterns: ["<rootDir>/server/.venv", "/dist/_expo/"],
     sandboxInjectedGlobals: INJECTED_GLOBALS,
-    testMatch: ["<rootDir>/**/*.test.js"],
+    testMatch: TEST_PATTERNS_BY_PLATFORM[platform].map((pattern) => `<rootDir>/${pattern}`),
     setupFiles: ["<rootDir>/dev/Testing/mockNativeModules.js"],
     setupFilesAfterEnv: ["<rootDir>/dev/Testing/setUpTests.js"],
     transformIgnorePatterns: [
