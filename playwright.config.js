@@ -21,6 +21,21 @@ const appServer = {
   timeout: 600_000,
 };
 
+function createLaunchOptions(v8Flags) {
+  return {
+    executablePath: settings.chromiumPath,
+    args: [
+      "--disable-background-networking",
+      "--disable-component-update",
+      "--no-pings",
+      // The pages of a context share one renderer process; see contextPool.js.
+      "--process-per-site",
+      // Streaming would compile the bundle again for each page, although the process has it.
+      `--js-flags=${["--no-script-streaming", ...v8Flags].join(" ")}`,
+    ],
+  };
+}
+
 module.exports = defineConfig({
   projects: [
     { name: "flows", testDir: "e2e", testIgnore: "**/screenshots/**" },
@@ -29,7 +44,13 @@ module.exports = defineConfig({
       testDir: "e2e/screenshots",
       use: { contextOptions: { reducedMotion: "reduce" } },
     })),
-    { name: "benchmark", testDir: "e2e/benchmark", testMatch: "*.benchmark.js", timeout: 600_000 },
+    {
+      name: "benchmark",
+      testDir: "e2e/benchmark",
+      testMatch: "*.benchmark.js",
+      timeout: 600_000,
+      use: { launchOptions: createLaunchOptions([]) },
+    },
   ],
   testMatch: "*.spec.js",
   outputDir: `test-results/${settings.apiPort}`,
@@ -48,18 +69,8 @@ module.exports = defineConfig({
     permissions: ["clipboard-read", "clipboard-write"],
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: settings.chromiumPath,
-      args: [
-        "--disable-background-networking",
-        "--disable-component-update",
-        "--no-pings",
-        // The pages of a context share one renderer process; see contextPool.js.
-        "--process-per-site",
-        // Streaming would compile the bundle again for each page, although the process has it.
-        "--js-flags=--no-script-streaming",
-      ],
-    },
+    // A page closes before optimized code repays its compilation.
+    launchOptions: createLaunchOptions(["--no-turbofan", "--no-maglev"]),
   },
   webServer: settings.shouldExportApp ? [apiServer, appServer] : [apiServer],
 });
