@@ -1,8 +1,7 @@
-import { useWindowDimensions } from "react-native";
-
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import { useInviteSheet } from "../../Hooks/Invites/useInviteSheet";
 import { useIsOnline } from "../../Hooks/Shared/useIsOnline";
+import { useHasWindowHeight } from "../../Theme/useHasWindowHeight";
 
 // In a shorter window, the illustration would move the action under the Give button.
 const MIN_ILLUSTRATION_WINDOW_HEIGHT = 760;
@@ -22,8 +21,7 @@ const CONTENT_BY_DIRECTION = {
 
 export default function FeedEmptyState({ group, filters, onGive }) {
   const { openInviteSheet } = useInviteSheet();
-  const { height, fontScale } = useWindowDimensions();
-  const hasIllustration = height / fontScale >= MIN_ILLUSTRATION_WINDOW_HEIGHT;
+  const hasIllustration = useHasWindowHeight(MIN_ILLUSTRATION_WINDOW_HEIGHT);
   const clearAction = { actionLabel: "Show all thanks", onAction: filters.clear };
   const giveAction = useIsOnline() && { actionLabel: "Thank someone", onAction: onGive };
 

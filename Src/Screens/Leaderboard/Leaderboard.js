@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import EmptyState from "../../Components/EmptyState/EmptyState";
 import Header from "../../Components/Header/Header";
@@ -8,6 +7,7 @@ import Screen from "../../Components/Screen/Screen";
 import SegmentedControl from "../../Components/SegmentedControl/SegmentedControl";
 import { useLeaderboard } from "../../Hooks/Groups/useGroupQueries";
 import { useMe } from "../../Hooks/Shared/useMe";
+import { useHasWindowHeight } from "../../Theme/useHasWindowHeight";
 import { getShortName } from "../../Utils/names";
 import { formatTimeZoneName } from "../../Utils/timeZones";
 import { withGroup } from "../Shared/withGroup";
@@ -24,7 +24,6 @@ const MIN_PODIUM_WINDOW_HEIGHT = 620;
 
 function Rankings({ navigation, group }) {
   const viewerId = useMe().id;
-  const { height, fontScale } = useWindowDimensions();
   const [period, setPeriod] = useState("week");
   const query = useLeaderboard(group.id, period);
 
@@ -34,7 +33,7 @@ function Rankings({ navigation, group }) {
     isViewer: entry.userId === viewerId,
   }));
   const givers = entries.filter(({ amount }) => amount > 0);
-  const hasPodiumSpace = height / fontScale >= MIN_PODIUM_WINDOW_HEIGHT;
+  const hasPodiumSpace = useHasWindowHeight(MIN_PODIUM_WINDOW_HEIGHT);
   const podiumEntries = hasPodiumSpace ? givers.slice(0, PODIUM_SIZE) : [];
   const hasPodium = hasPodiumSpace && (givers.length > 0 || (query.isLoading && !query.isOffline));
 
