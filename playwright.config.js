@@ -69,7 +69,7 @@ module.exports = defineConfig({
     permissions: ["clipboard-read", "clipboard-write"],
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    // A page closes before optimized code repays its compilation.
+    // For short-lived pages, the optimizing compilers use more CPU time than they save.
     launchOptions: createLaunchOptions(["--no-turbofan", "--no-maglev"]),
   },
   webServer: settings.shouldExportApp ? [apiServer, appServer] : [apiServer],

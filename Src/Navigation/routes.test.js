@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp, seedGroup, server } from "../../dev/Testing/renderApp";
+import { renderApp, seedGroup, server, TAB_NAMES } from "../../dev/Testing/renderApp";
 import { ROUTES_BY_AUTH_STATUS } from "./routes";
 
 const REASON = "Covered my shift";
@@ -38,7 +38,7 @@ const EXPECTED_TEXT_BY_ROUTE = {
 };
 
 const ROUTE_NAMES = ROUTES_BY_AUTH_STATUS.signedIn.flatMap(({ name }) =>
-  name === "Tabs" ? ["Groups", "Requests", "You"] : name,
+  name === "Tabs" ? TAB_NAMES : name,
 );
 
 /** Returns Ann, and the params of every route in one object. */

@@ -18,7 +18,7 @@ jest.mock("../../Src/Store/createAppStore", () => ({
   createAppStore: jest.fn(jest.requireActual("../../Src/Store/createAppStore").createAppStore),
 }));
 
-const TAB_NAMES = ["Groups", "Requests", "You"];
+export const TAB_NAMES = ["Groups", "Requests", "You"];
 const POLLING_OPTIONS = { interval: 10 };
 
 let runningProcess = null;

@@ -2,16 +2,14 @@ const { openFeed, openSettings, openYouTab, pressDialogButton } = require("../su
 const { captureState } = require("../support/capture");
 const { expect, test } = require("../support/fixtures");
 const { getButton, getHeading, getText } = require("../support/locators");
-const { EXTREME_SCENARIO } = require("../support/scenarios");
-
-const LONG_TEXT = "Tuned every timpani 🥁 ".repeat(12);
+const { EXTREME_REASON, EXTREME_SCENARIO, EXTREME_VIEWPORT } = require("../support/scenarios");
 
 /** Opens the app at 320 pt as the admin. `otherMember` has a 40-character name. */
 async function openExtremeGroup(api, openApp) {
   const { group, members } = await api.createScenario(EXTREME_SCENARIO);
   const [admin, otherMember] = members;
   const page = await openApp(admin);
-  await page.setViewportSize({ width: 320, height: 760 });
+  await page.setViewportSize(EXTREME_VIEWPORT);
   return { page, group, admin, otherMember };
 }
 
@@ -30,7 +28,7 @@ test("an admin's screens with extreme content", async ({ api, openApp }) => {
     groupId: group.id,
     targetType: "gift",
     targetId: gifts[0].id,
-    comment: LONG_TEXT,
+    comment: EXTREME_REASON,
   });
   await openSettings(page);
   await page.getByRole("button", { name: /^Reports/ }).click();
@@ -47,7 +45,7 @@ test("an admin's screens with extreme content", async ({ api, openApp }) => {
 
 test("pay with extreme content", async ({ api, openApp }) => {
   const { page, group, admin, otherMember } = await openExtremeGroup(api, openApp);
-  const body = { groupId: group.id, toUserId: admin.id, amount: 100, reason: LONG_TEXT };
+  const body = { groupId: group.id, toUserId: admin.id, amount: 100, reason: EXTREME_REASON };
   await api.callAs(otherMember, "POST /requests", body);
   await page.getByRole("tab", { name: /^Requests/ }).click();
   await page.getByRole("button", { name: /^Pay/ }).click();

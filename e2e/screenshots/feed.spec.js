@@ -6,7 +6,7 @@ const { expect, test } = require("../support/fixtures");
 const { captureFormStates } = require("../support/formStates");
 const { getButton } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
-const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
+const { CAFE_SCENARIO, EXTREME_SCENARIO, EXTREME_VIEWPORT } = require("../support/scenarios");
 
 async function createScenarioWithReactions(api, scenario, emojisByMember) {
   const { group, members } = await api.createScenario(scenario);
@@ -173,7 +173,7 @@ test("extreme content", async ({ api, openApp }) => {
     ["🎉"],
   ]);
   const page = await openApp(members[0]);
-  await page.setViewportSize({ width: 320, height: 760 });
+  await page.setViewportSize(EXTREME_VIEWPORT);
   await page.getByTestId("group-card").waitFor();
   await captureState(page, "groups-extreme");
 

@@ -4,7 +4,12 @@ const { delayCalls, dropCalls, goOffline, goOnline } = require("../support/devic
 const { expect, test } = require("../support/fixtures");
 const { getButton } = require("../support/locators");
 const { captureQueryStates } = require("../support/queryStates");
-const { CAFE_SCENARIO, EXTREME_SCENARIO } = require("../support/scenarios");
+const {
+  CAFE_SCENARIO,
+  EXTREME_REASON,
+  EXTREME_SCENARIO,
+  EXTREME_VIEWPORT,
+} = require("../support/scenarios");
 
 test("give and receipt", async ({ api, openApp }) => {
   const [ann] = (await api.createScenario(CAFE_SCENARIO)).members;
@@ -100,7 +105,7 @@ test("pay a request", async ({ api, openApp }) => {
 test("give with extreme content", async ({ api, openApp }) => {
   const { members } = await api.createScenario(EXTREME_SCENARIO);
   const page = await openApp(members[0]);
-  await page.setViewportSize({ width: 320, height: 760 });
+  await page.setViewportSize(EXTREME_VIEWPORT);
   await openGive(page);
   await getButton(page, "Search members").click();
   await page.getByRole("textbox", { name: "Search members" }).fill("feather");
@@ -113,7 +118,7 @@ test("give with extreme content", async ({ api, openApp }) => {
   await fillGift(page, {
     recipientNames: [],
     amount: 100,
-    reason: "Tuned every timpani 🥁 ".repeat(12),
+    reason: EXTREME_REASON,
   });
   await captureState(page, "give-extreme");
 

@@ -55,6 +55,9 @@ const CAFE_SCENARIO = {
   ],
 };
 
+const EXTREME_REASON = "Tuned every timpani 🥁 ".repeat(12);
+const EXTREME_VIEWPORT = { width: 320, height: 760 };
+
 const EXTREME_SCENARIO = {
   groupName: "Northumberland Community Orchestra 2027 ",
   leaderboardOn: true,
@@ -100,6 +103,8 @@ module.exports = {
   CAFE_SCENARIO,
   createInvite,
   createOutsider,
+  EXTREME_REASON,
   EXTREME_SCENARIO,
+  EXTREME_VIEWPORT,
   listNumberedGifts,
 };
